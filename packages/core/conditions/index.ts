@@ -1,0 +1,3 @@
+export * from './conditions';
+export * from './freshness';
+export * from './snapshot';

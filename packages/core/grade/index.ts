@@ -1,0 +1,3 @@
+export * from './drivers';
+export * from './score';
+export * from './weather-factors';

@@ -1,0 +1,2 @@
+export * from './best-outdoor-window';
+export * from './windows-verdict';

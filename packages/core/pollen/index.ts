@@ -1,0 +1,2 @@
+export * from './allergens';
+export * from './pollen-levels';
