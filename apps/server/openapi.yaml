@@ -397,7 +397,8 @@ components:
         tempC: { type: [number, 'null'], format: double, minimum: -100, maximum: 70 }
         humidity: { type: [number, 'null'], format: double, minimum: 0, maximum: 100 }
         windKph: { type: [number, 'null'], format: double, minimum: 0, maximum: 500 }
-        pressureChange24hHpa: { type: [number, 'null'], format: double, minimum: -300, maximum: 300 }
+        pressureChange24hHpa:
+          { type: [number, 'null'], format: double, minimum: -300, maximum: 300 }
         precipMm: { type: [number, 'null'], format: double, minimum: 0, maximum: 500 }
         stormProb: { type: [integer, 'null'], minimum: 0, maximum: 100 }
     AiHealth:

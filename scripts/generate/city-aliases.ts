@@ -1,0 +1,42 @@
+/** Common other names, keyed by `<name>, <state code in the US, else country code>`. */
+export const CITY_ALIASES: Record<string, string[]> = {
+  'New York City, NY': ['New York', 'NYC'],
+  'Los Angeles, CA': ['LA'],
+  'San Francisco, CA': ['SF', 'San Fran'],
+  'Washington, DC': ['DC'],
+  'Philadelphia, PA': ['Philly'],
+  'Las Vegas, NV': ['Vegas'],
+  'New Orleans, LA': ['NOLA'],
+  'Oklahoma City, OK': ['OKC'],
+  'Salt Lake City, UT': ['SLC'],
+  'The Bronx, NY': ['Bronx'],
+  'Köln, DE': ['Cologne', 'Koeln'],
+  'Munich, DE': ['München', 'Muenchen'],
+  'Nürnberg, DE': ['Nuremberg'],
+  'Genève, CH': ['Geneva'],
+  'Göteborg, SE': ['Gothenburg'],
+  'Sevilla, ES': ['Seville'],
+  'Rome, IT': ['Roma'],
+  'Milan, IT': ['Milano'],
+  'Vienna, AT': ['Wien'],
+  'Prague, CZ': ['Praha'],
+  'Warsaw, PL': ['Warszawa'],
+  'Lisbon, PT': ['Lisboa'],
+  'Kyiv, UA': ['Kiev'],
+  'Mumbai, IN': ['Bombay'],
+  'Bengaluru, IN': ['Bangalore'],
+  'Kolkata, IN': ['Calcutta'],
+  'Ho Chi Minh City, VN': ['Saigon'],
+  'Mexico City, MX': ['Ciudad de México', 'CDMX'],
+};
+
+/** Common other names, keyed by country code. */
+export const COUNTRY_ALIASES: Record<string, string[]> = {
+  AE: ['UAE'],
+  CZ: ['Czech Republic'],
+  GB: ['UK', 'Great Britain', 'England', 'Scotland', 'Wales', 'Northern Ireland'],
+  KR: ['Korea'],
+  NL: ['Holland'],
+  TR: ['Turkey'],
+  US: ['USA', 'United States of America'],
+};
