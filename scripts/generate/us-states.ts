@@ -37,7 +37,7 @@ function listVisiblePolygons(geometry: Polygon | MultiPolygon): Position[][][] {
 /** Returns the interior point that is farthest from the outline. */
 function findCenter(polygons: Position[][][]): { centerX: number; centerY: number } {
   const [centerX = 0, centerY = 0] = polygons
-    .map((rings) => polylabel(rings, 0.1))
+    .map((rings) => polylabel(rings as [number, number][][], 0.1))
     .reduce((best, candidate) => (candidate.distance > best.distance ? candidate : best));
   return { centerX: formatCoordinate(centerX), centerY: formatCoordinate(centerY) };
 }
