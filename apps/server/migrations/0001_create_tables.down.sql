@@ -1,0 +1,3 @@
+DROP TABLE provider_calls;
+DROP TABLE pollen_map_states;
+DROP TABLE source_entries;
