@@ -98,7 +98,14 @@ func NewHandler(options Options) (http.Handler, error) {
 		router.Use(middleware.ClientIPFromXFF(options.TrustedProxyCIDRs...))
 	}
 	router.NotFound(func(w http.ResponseWriter, _ *http.Request) { h.writeError(w, errNotFound) })
-	router.MethodNotAllowed(func(w http.ResponseWriter, _ *http.Request) { h.writeError(w, errMethodNotAllowed) })
+	router.MethodNotAllowed(func(w http.ResponseWriter, r *http.Request) {
+		for _, method := range []string{http.MethodGet, http.MethodPost} {
+			if router.Match(chi.NewRouteContext(), method, r.URL.Path) {
+				w.Header().Add("Allow", method)
+			}
+		}
+		h.writeError(w, errMethodNotAllowed)
+	})
 
 	return openapi.HandlerWithOptions(h, openapi.ChiServerOptions{
 		BaseRouter:       router,
