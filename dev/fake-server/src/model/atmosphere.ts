@@ -30,7 +30,7 @@ export function sampleRegionalWeather(location: Coordinates, timeMs: number): We
   const afternoonLevel = sampleDailyCycle(location, timeMs, 15);
   const cycloneLevel = sampleNoise(location, timeMs, 30);
   const tempC =
-    28 - absoluteLat ** 2 / 100 + 0.28 * absoluteLat * seasonLevel + 9 * (afternoonLevel - 0.5);
+    28 - absoluteLat ** 2 / 150 + 0.28 * absoluteLat * seasonLevel + 9 * (afternoonLevel - 0.5);
   const rainLevel = Math.max(0, cycloneLevel - 0.65);
   return {
     tempC: roundToTenth(tempC),
