@@ -55,3 +55,14 @@ export function buildLocation(
 export function getLocationKey({ latRounded, lonRounded, timezone }: Location): string {
   return `${latRounded},${lonRounded},${timezone}`;
 }
+
+/** About 5 km, half of the server's grid cell. Shorter moves keep the cached conditions. */
+const MIN_MOVE_DEGREES = 0.05;
+
+export function hasMoved(from: Location, to: Location): boolean {
+  const distanceDegrees = Math.hypot(
+    to.latRounded - from.latRounded,
+    to.lonRounded - from.lonRounded,
+  );
+  return distanceDegrees >= MIN_MOVE_DEGREES || from.timezone !== to.timezone;
+}

@@ -1,0 +1,3 @@
+export function AlertPermissionBanner() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AlertTapHandler() {
+  return null;
+}

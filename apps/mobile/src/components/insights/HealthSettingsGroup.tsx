@@ -1,0 +1,3 @@
+export function HealthSettingsGroup() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ConditionsSnapshot } from '@catkin/core/conditions';
+
+export function StormSurgeBanner(_props: { snapshot: ConditionsSnapshot }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShortcutSettingsGroup() {
+  return null;
+}

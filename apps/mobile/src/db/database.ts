@@ -1,0 +1,32 @@
+import { createSerialQueue } from '@catkin/core/async';
+
+import type { SqliteConnection } from '../platform/storage';
+import { migrateDatabase } from './migrate';
+import { runInTransaction } from './transaction';
+
+type DatabaseTask<T> = (sql: SqliteConnection) => Promise<T>;
+
+/** Tasks run one at a time. A task that calls `read` or `write` again would wait for itself. */
+export interface Database {
+  read<T>(task: DatabaseTask<T>): Promise<T>;
+  /** Runs `task` in a transaction, which rolls back when `task` rejects. */
+  write<T>(task: DatabaseTask<T>): Promise<T>;
+}
+
+/** Opens and migrates on first use. After a failure, the next use tries again. */
+export function createDatabase(openSqlite: () => Promise<SqliteConnection>): Database {
+  const enqueue = createSerialQueue();
+  let connection: SqliteConnection | null = null;
+  let isMigrated = false;
+
+  function read<T>(task: DatabaseTask<T>): Promise<T> {
+    return enqueue(async () => {
+      connection ??= await openSqlite();
+      if (!isMigrated) await migrateDatabase(connection);
+      isMigrated = true;
+      return task(connection);
+    });
+  }
+
+  return { read, write: (task) => read((sql) => runInTransaction(sql, () => task(sql))) };
+}

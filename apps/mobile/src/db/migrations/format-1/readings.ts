@@ -1,0 +1,3 @@
+export const READINGS_TABLE = `
+CREATE TABLE readings (id TEXT PRIMARY KEY) STRICT;
+`;

@@ -1,0 +1,9 @@
+import { createStore } from 'zustand/vanilla';
+
+interface PollenMapState {
+  isLoading: boolean;
+}
+
+export function createPollenMapStore() {
+  return createStore<PollenMapState>(() => ({ isLoading: false }));
+}

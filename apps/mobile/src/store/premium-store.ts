@@ -1,0 +1,9 @@
+import { createStore } from 'zustand/vanilla';
+
+interface PremiumState {
+  isPremium: boolean;
+}
+
+export function createPremiumStore() {
+  return createStore<PremiumState>(() => ({ isPremium: false }));
+}

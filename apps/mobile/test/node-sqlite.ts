@@ -1,0 +1,13 @@
+import { DatabaseSync } from 'node:sqlite';
+
+import type { SqliteConnection } from '../src/platform/storage';
+
+/** A real SQLite database behind the app's interface, in memory unless `path` is given. */
+export function openNodeSqlite(path = ':memory:'): SqliteConnection {
+  const database = new DatabaseSync(path);
+  return {
+    execute: async (script) => database.exec(script),
+    run: async (statement, parameters = []) => void database.prepare(statement).run(...parameters),
+    getAll: async (query, parameters = []) => database.prepare(query).all(...parameters),
+  };
+}

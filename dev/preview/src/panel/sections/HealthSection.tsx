@@ -1,0 +1,5 @@
+import type { SectionProps } from '../PanelSection';
+
+export function HealthSection(_props: SectionProps) {
+  return null;
+}

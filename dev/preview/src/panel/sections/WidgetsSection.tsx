@@ -1,0 +1,5 @@
+import type { SectionProps } from '../PanelSection';
+
+export function WidgetsSection(_props: SectionProps) {
+  return null;
+}
