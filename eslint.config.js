@@ -59,6 +59,11 @@ export default defineConfig(
     },
   },
   {
+    // A jest.mock factory is hoisted above the imports, so it must use require.
+    files: TEST_FILES,
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     // Playwright fixtures call a function named `use` and destructure an empty object.
     files: ['e2e/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },

@@ -1,6 +1,9 @@
 import type { KnipConfig } from 'knip';
 
 export default {
+  ignoreBinaries: ['expo', 'golangci-lint'],
+  // The preview compiles the app's source and uses the app's dependencies.
+  ignoreIssues: { 'dev/preview/**': ['unlisted'] },
   workspaces: {
     '.': {
       entry: ['scripts/bench/*.bench.ts'],
@@ -14,6 +17,8 @@ export default {
         '**/*.{ios,android}.{ts,tsx}',
       ],
       ignore: ['src/api/generated/**'],
+      // react-native-markdown-display imports it without declaring it.
+      ignoreDependencies: ['punycode'],
     },
     'dev/fake-server': { entry: ['src/main.ts', '**/*.test.ts'] },
     'dev/preview': {},

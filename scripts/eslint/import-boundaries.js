@@ -13,6 +13,8 @@ const LAYERS = [
 const layerZones = LAYERS.slice(1).map((target, index) => ({
   target,
   from: LAYERS.slice(0, index + 1).flat(),
+  // src/format maps ApiError to display text.
+  except: ['./api-error.ts'],
   message:
     'Imports point down: app, components and hooks, store and services, db and api and platform.',
 }));
