@@ -43,9 +43,24 @@ const TIMEZONE_PLUGIN_PATTERN = {
   message: 'This plugin gives wrong results on Hermes. Use @catkin/core/dates.',
 };
 
+const DEV_PACKAGE_PATTERN = {
+  group: ['@catkin/preview', '@catkin/fake-server'],
+  message: 'Production code must not import dev code.',
+};
+
 export const restrictionConfigs = [
   {
     rules: { 'no-restricted-imports': ['error', { patterns: [TIMEZONE_PLUGIN_PATTERN] }] },
+  },
+  {
+    files: ['apps/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [TIMEZONE_PLUGIN_PATTERN, DEV_PACKAGE_PATTERN] },
+      ],
+    },
   },
   {
     files: ['packages/core/**'],
@@ -55,6 +70,7 @@ export const restrictionConfigs = [
         {
           patterns: [
             TIMEZONE_PLUGIN_PATTERN,
+            DEV_PACKAGE_PATTERN,
             { group: ['react*', 'expo*', 'node:*'], message: 'packages/core has no React or I/O.' },
           ],
         },
