@@ -26,6 +26,15 @@ export const checkInSchema = z.object({
 });
 export type CheckIn = z.infer<typeof checkInSchema>;
 
+/** A check-in as stored. A deleted one has no feeling, and stays so that no import revives it. */
+export const checkInRecordSchema = checkInSchema
+  .omit({ snapshotId: true })
+  .extend({ feeling: z.enum(FEELINGS).nullable() })
+  .refine(({ feeling, deletedAt }) => (feeling === null) === (deletedAt !== null), {
+    error: 'feeling must be null exactly when deletedAt is set',
+  });
+export type CheckInRecord = z.infer<typeof checkInRecordSchema>;
+
 export const routineItemSchema = z.object({
   id: z.string(),
   name: z.string(),
