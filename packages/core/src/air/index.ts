@@ -1,1 +1,4 @@
 export * from './air-quality';
+export * from './aqi-scale';
+export * from './pollutants';
+export * from './smoke';

@@ -17,7 +17,7 @@ export function isStale(cached: CachedConditions, nowMs: number): boolean {
 }
 
 /** Also true when `receivedAt` is in the future, so that a clock set back cannot block refreshes. */
-export function isRefreshDue(cached: CachedConditions, nowMs: number): boolean {
+export function isRefreshDue(cached: Pick<CachedConditions, 'receivedAt'>, nowMs: number): boolean {
   const elapsedMs = nowMs - Date.parse(cached.receivedAt);
   return elapsedMs < 0 || elapsedMs >= MIN_REFRESH_INTERVAL_MS;
 }

@@ -1,0 +1,3 @@
+export * from './season-status';
+export * from './typical-seasons';
+export * from './year-position';
