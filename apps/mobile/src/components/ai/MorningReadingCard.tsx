@@ -1,5 +1,15 @@
 import type { ConditionsSnapshot } from '@catkin/core/conditions';
 
-export function MorningReadingCard(_props: { snapshot: ConditionsSnapshot }) {
-  return null;
+import { formatStandardReading } from '../../format/standard-reading';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { CardHeader } from '../ui/CardHeader';
+
+export function MorningReadingCard({ snapshot }: { snapshot: ConditionsSnapshot }) {
+  return (
+    <Card testID="morning-reading">
+      <CardHeader title="Morning reading" />
+      <AppText testID="morning-reading-text">{formatStandardReading(snapshot)}</AppText>
+    </Card>
+  );
 }
