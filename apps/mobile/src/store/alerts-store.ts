@@ -1,9 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { AlertPermission } from '../platform/alert-service';
+
 interface AlertsState {
-  isPermissionDenied: boolean;
+  /** Null until the system has been asked. */
+  permission: AlertPermission | null;
 }
 
 export function createAlertsStore() {
-  return createStore<AlertsState>(() => ({ isPermissionDenied: false }));
+  return createStore<AlertsState>(() => ({ permission: null }));
 }

@@ -1,10 +1,5 @@
-import { Screen } from '../../../src/components/ui/screen/Screen';
-import { TabHeader } from '../../../src/components/ui/screen/TabHeader';
+import { SettingsScreen } from '../../../src/components/settings/SettingsScreen';
 
 export default function SettingsRoute() {
-  return (
-    <Screen>
-      <TabHeader title="Settings" />
-    </Screen>
-  );
+  return <SettingsScreen />;
 }

@@ -1,3 +1,32 @@
+import type { AlertType } from '@catkin/core/settings';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useApp } from '../../hooks/use-app';
+import { useSetting } from '../../hooks/use-settings';
+
+const ROUTES: Record<AlertType, string> = {
+  briefing: '/',
+  pollen: '/pollen',
+  air: '/air',
+  pressure: '/',
+  storm: '/forecast',
+  weekly: '/journal',
+  reminder: '/',
+};
+
+function openAlertRoute(type: AlertType): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate(ROUTES[type]);
+}
+
+/** Opens the screen of a tapped alert, with only the tabs behind it. Mount it beside the navigator. */
 export function AlertTapHandler() {
+  const { alerts } = useApp();
+  const isOnboarded = useSetting('onboarded');
+  useEffect(
+    () => (isOnboarded ? alerts.subscribeToTaps(openAlertRoute) : undefined),
+    [alerts, isOnboarded],
+  );
   return null;
 }

@@ -1,0 +1,5 @@
+export * from './alert';
+export * from './alert-log';
+export * from './delivery-time';
+export * from './live-status';
+export * from './plan-alerts';
