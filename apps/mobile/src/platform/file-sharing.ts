@@ -1,7 +1,6 @@
 export interface PickedFile {
   sizeBytes: number;
-  /** Decodes the file as UTF-8. */
-  readText(): Promise<string>;
+  readBytes(): Promise<Uint8Array>;
 }
 
 /** Each `share…` method resolves when the share sheet closes, whether or not the user shared. */

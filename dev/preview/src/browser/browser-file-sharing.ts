@@ -7,7 +7,14 @@ function pickFile(): Promise<PickedFile | null> {
     input.addEventListener('cancel', () => resolve(null));
     input.addEventListener('change', () => {
       const file = input.files?.[0];
-      resolve(file ? { sizeBytes: file.size, readText: () => file.text() } : null);
+      resolve(
+        file
+          ? {
+              sizeBytes: file.size,
+              readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+            }
+          : null,
+      );
     });
     input.click();
   });

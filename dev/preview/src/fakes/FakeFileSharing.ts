@@ -30,7 +30,8 @@ export function createFakeFileSharing() {
     async pickFile() {
       const { pickedText } = state.getState();
       if (pickedText === null) return null;
-      return { sizeBytes: pickedText.length, readText: async () => pickedText };
+      const bytes = new TextEncoder().encode(pickedText);
+      return { sizeBytes: bytes.length, readBytes: async () => bytes };
     },
     deleteSharedFiles: async () => state.setState({ sharedFiles: [] }),
   };

@@ -39,7 +39,7 @@ export const fileSharing: FileSharing = {
   async pickFile() {
     // No MIME filter: mail and cloud apps often hand a JSON file over under another type.
     const { result: file } = await File.pickFileAsync({ multipleFiles: false });
-    return file && { sizeBytes: file.size, readText: () => file.text() };
+    return file && { sizeBytes: file.size, readBytes: () => file.bytes() };
   },
   async deleteSharedFiles() {
     const directory = getSharedDirectory();

@@ -1,5 +1,38 @@
-import type { SectionProps } from '../PanelSection';
+import { Button } from '@catkin/mobile/src/components/ui/controls/Button';
+import { Row } from '@catkin/mobile/src/components/ui/Row';
+import { useApp } from '@catkin/mobile/src/hooks/use-app';
+import { reportFailure } from '@catkin/mobile/src/services/snackbar';
+import { useState } from 'react';
+
+import { seedJournal } from '../../sample-journal/seed-journal';
+import { PanelSection, type SectionProps } from '../PanelSection';
+
+const DAY_COUNTS = [10, 20, 90, 365, 3650];
 
 export function JournalSection(_props: SectionProps) {
-  return null;
+  const app = useApp();
+  const [pendingDayCount, setPendingDayCount] = useState<number | null>(null);
+
+  async function seedDays(dayCount: number) {
+    setPendingDayCount(dayCount);
+    await reportFailure(app, seedJournal(app, dayCount), "Couldn't write the sample journal.");
+    setPendingDayCount(null);
+  }
+
+  return (
+    <PanelSection title="Sample journal" subtitle="Overwrites that many days, ending yesterday.">
+      <Row canWrap>
+        {DAY_COUNTS.map((dayCount) => (
+          <Button
+            key={dayCount}
+            label={`${dayCount} days`}
+            variant="secondary"
+            isBusy={dayCount === pendingDayCount}
+            onPress={() => void seedDays(dayCount)}
+            testID={`dev-seed-${dayCount}`}
+          />
+        ))}
+      </Row>
+    </PanelSection>
+  );
 }
