@@ -1,0 +1,3 @@
+export * from './health-comparison';
+export * from './health-days';
+export * from './health-records';
