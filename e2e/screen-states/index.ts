@@ -2,12 +2,14 @@ import { DATA_STATES } from './data';
 import { FORECAST_STATES } from './forecast';
 import { INSIGHTS_STATES } from './insights';
 import { JOURNAL_STATES } from './journal';
+import { ONBOARDING_STATES } from './onboarding';
 import { PREMIUM_STATES } from './premium';
 import { SETUP_STATES } from './setup';
 import { TODAY_STATES } from './today';
 import { WIDGETS_STATES } from './widgets';
 
 export const SCREEN_STATES = Object.entries({
+  ...ONBOARDING_STATES,
   ...TODAY_STATES,
   ...FORECAST_STATES,
   ...SETUP_STATES,

@@ -1,10 +1,1 @@
-import { Screen } from '../src/components/ui/screen/Screen';
-import { TabHeader } from '../src/components/ui/screen/TabHeader';
-
-export default function OnboardingRoute() {
-  return (
-    <Screen>
-      <TabHeader title="Welcome" />
-    </Screen>
-  );
-}
+export { OnboardingScreen as default } from '../src/components/onboarding/OnboardingScreen';

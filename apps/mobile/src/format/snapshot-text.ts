@@ -10,11 +10,16 @@ import {
   type Grade,
   type ScorePartKind,
 } from '@catkin/core/grade';
-import { findTopAllergen, type Allergen } from '@catkin/core/pollen';
+import {
+  findTopAllergen,
+  getAllergenLevel,
+  getPollenType,
+  type Allergen,
+} from '@catkin/core/pollen';
 
 import { formatWeekday } from './dates';
 import { ALLERGEN_LABELS, formatUpi, getShortAqiLabel, getUpiLabel } from './labels';
-import { joinWords } from './text';
+import { capitalize, joinWords } from './text';
 
 const MIN_NOTABLE_UPI = 3;
 
@@ -47,6 +52,22 @@ export function formatAqi(aqi: number | null): string {
 export function listMissingParts(snapshot: DailySnapshot): ScorePartKind[] {
   const inputs = getScoreInputs(snapshot);
   return SCORE_PARTS.filter((kind) => inputs[kind] === null);
+}
+
+/** Sentences that say where the pollen behind the grade is not a direct reading. */
+export function listPollenCaveats(snapshot: DailySnapshot): string[] {
+  const caveats = snapshot.estimated ? ["This day's pollen is an estimate."] : [];
+  const unreported = snapshot.allergens.filter(
+    (allergen) => getAllergenLevel(snapshot, allergen)?.usesTypeValue,
+  );
+  if (unreported.length === 0) return caveats;
+
+  const types = formatAllergens([...new Set(unreported.map(getPollenType))]);
+  const verb = unreported.length === 1 ? "isn't" : "aren't";
+  return [
+    ...caveats,
+    `${capitalize(formatAllergens(unreported))} ${verb} reported here, so the ${types} level is used.`,
+  ];
 }
 
 function formatStaleHeadline({ topAllergen, localDate }: ConditionsSnapshot): string {

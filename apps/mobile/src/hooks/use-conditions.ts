@@ -28,6 +28,12 @@ export function useIsOnline(): boolean {
   return useStore(useApp().stores.runtime, (state) => state.isOnline);
 }
 
+/** True in GPS mode once the location permission has been withdrawn. */
+export function useIsLocationDenied(): boolean {
+  const isDenied = useStore(useApp().stores.runtime, (state) => state.isLocationDenied);
+  return useSetting('locationMode') === 'gps' && isDenied;
+}
+
 /** The state of the active location's request. */
 export function useConditionsRequest() {
   const app = useApp();

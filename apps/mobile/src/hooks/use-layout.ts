@@ -15,6 +15,7 @@ export const RootMetricsProvider = createContext<RootMetrics>({
 
 const MIN_TWO_COLUMN_WIDTH = 600;
 const MIN_FULL_SIZE = 480;
+const MIN_REGULAR_WIDTH = 372;
 const MIN_UNSTACKED_WIDTH = 280;
 
 /** `glance` is a cover screen; `twoColumn` an unfolded phone or a tablet. */
@@ -29,4 +30,9 @@ export function useIsStacked(minWidth = MIN_UNSTACKED_WIDTH): boolean {
   const { width, fontScale } = use(RootMetricsProvider);
   const columnWidth = useLayoutMode() === 'twoColumn' ? width / 2 : width;
   return columnWidth / fontScale < minWidth;
+}
+
+/** True on the narrowest phones and with larger text, where side-by-side content tightens. */
+export function useIsCompact(): boolean {
+  return useIsStacked(MIN_REGULAR_WIDTH);
 }

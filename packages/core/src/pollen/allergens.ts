@@ -38,3 +38,12 @@ export function getPollenType(allergen: Allergen): PollenType {
   if (isPollenType(allergen)) return allergen;
   return WEED_PLANTS.some((plant) => plant === allergen) ? 'weed' : 'tree';
 }
+
+/** A type covers its plants, so selecting a type drops them and selecting a plant drops its type. */
+export function toggleAllergen(selection: readonly Allergen[], allergen: Allergen): Allergen[] {
+  if (selection.includes(allergen)) return selection.filter((other) => other !== allergen);
+  const type = getPollenType(allergen);
+  const overlaps = (other: Allergen) =>
+    allergen === type ? getPollenType(other) === type : other === type;
+  return [...selection.filter((other) => !overlaps(other)), allergen];
+}

@@ -35,6 +35,16 @@ export const settingsSchema = z.object({
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
+export const NO_ALERTS: Settings['alerts'] = {
+  briefing: false,
+  pollen: false,
+  air: false,
+  pressure: false,
+  storm: false,
+  weekly: false,
+  reminder: false,
+};
+
 export const DEFAULT_SETTINGS: Settings = {
   allergens: [...POLLEN_TYPES],
   locationMode: 'manual',

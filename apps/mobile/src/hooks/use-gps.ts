@@ -1,0 +1,26 @@
+import { useState } from 'react';
+
+import { enableGps, type GpsResult } from '../services/settings/location';
+import { useApp } from './use-app';
+
+export type GpsFailure = Exclude<GpsResult, 'located'>;
+
+/** Switches to GPS mode on request. Calls `onLocated` once the position is stored. */
+export function useGps(onLocated: () => void) {
+  const app = useApp();
+  const [status, setStatus] = useState<GpsResult | 'idle' | 'locating'>('idle');
+
+  async function locate() {
+    if (status === 'locating') return;
+    setStatus('locating');
+    const result = await enableGps(app);
+    setStatus(result);
+    if (result === 'located') onLocated();
+  }
+
+  return {
+    isLocating: status === 'locating',
+    failure: status === 'denied' || status === 'unavailable' ? status : null,
+    locate: () => void locate(),
+  };
+}
