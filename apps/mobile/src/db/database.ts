@@ -11,6 +11,8 @@ export interface Database {
   read<T>(task: DatabaseTask<T>): Promise<T>;
   /** Runs `task` in a transaction, which rolls back when `task` rejects. */
   write<T>(task: DatabaseTask<T>): Promise<T>;
+  /** Deletes every table without reading or migrating. The next use creates an empty database. */
+  deleteFile(): Promise<void>;
 }
 
 /** Opens and migrates on first use. After a failure, the next use tries again. */
@@ -28,5 +30,18 @@ export function createDatabase(openSqlite: () => Promise<SqliteConnection>): Dat
     });
   }
 
-  return { read, write: (task) => read((sql) => runInTransaction(sql, () => task(sql))) };
+  function deleteFile(): Promise<void> {
+    return enqueue(async () => {
+      const sql = connection ?? (await openSqlite());
+      connection = null;
+      isMigrated = false;
+      await sql.deleteFile();
+    });
+  }
+
+  return {
+    read,
+    write: (task) => read((sql) => runInTransaction(sql, () => task(sql))),
+    deleteFile,
+  };
 }

@@ -14,4 +14,6 @@ export interface SqliteConnection {
   execute(script: string): Promise<void>;
   run(statement: string, parameters?: SqlValue[]): Promise<void>;
   getAll(query: string, parameters?: SqlValue[]): Promise<unknown[]>;
+  /** Closes the connection and deletes its file, readable or not. */
+  deleteFile(): Promise<void>;
 }
