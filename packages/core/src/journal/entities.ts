@@ -1,10 +1,26 @@
 import { z } from 'zod';
 
+import {
+  countCharacters,
+  MAX_AMOUNT,
+  MAX_ITEM_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_UNIT_LENGTH,
+} from './input-rules';
+
 export const FEELINGS = ['good', 'okay', 'rough'] as const;
 export type Feeling = (typeof FEELINGS)[number];
 
 export const SYMPTOMS = ['nose', 'eyes', 'throat', 'breathing', 'head', 'sleep'] as const;
 export type Symptom = (typeof SYMPTOMS)[number];
+
+function createTextSchema(maxLength: number) {
+  return z.string().refine((text) => countCharacters(text) <= maxLength, {
+    error: `text must have at most ${maxLength} characters`,
+  });
+}
+
+const unitSchema = createTextSchema(MAX_UNIT_LENGTH).nullable();
 
 /** Import and restore compare these. A deleted row keeps them and loses its content. */
 const revisionFields = {
@@ -16,7 +32,7 @@ export const checkInSchema = z.object({
   id: z.string(),
   localDate: z.iso.date(),
   feeling: z.enum(FEELINGS),
-  note: z.string(),
+  note: createTextSchema(MAX_NOTE_LENGTH),
   symptoms: z.array(z.enum(SYMPTOMS)),
   source: z.enum(['app', 'widget', 'voice']),
   /** Null while `localDate` has no snapshot. */
@@ -37,8 +53,8 @@ export type CheckInRecord = z.infer<typeof checkInRecordSchema>;
 
 export const routineItemSchema = z.object({
   id: z.string(),
-  name: z.string(),
-  unit: z.string().nullable(),
+  name: createTextSchema(MAX_ITEM_NAME_LENGTH).min(1),
+  unit: unitSchema,
   order: z.int(),
   archived: z.boolean(),
   updatedAt: revisionFields.updatedAt,
@@ -51,9 +67,9 @@ export const routineEntrySchema = z.object({
   at: z.iso.datetime(),
   /** Fixed when the entry is logged, so that travel never moves it. */
   localDate: z.iso.date(),
-  amount: z.number().min(0).nullable(),
+  amount: z.number().min(0).max(MAX_AMOUNT).nullable(),
   /** The item's unit when the entry was logged. */
-  unit: z.string().nullable(),
+  unit: unitSchema,
   ...revisionFields,
 });
 export type RoutineEntry = z.infer<typeof routineEntrySchema>;

@@ -1,10 +1,5 @@
-import { Screen } from '../../../src/components/ui/screen/Screen';
-import { TabHeader } from '../../../src/components/ui/screen/TabHeader';
+import { JournalScreen } from '../../../src/components/journal/JournalScreen';
 
 export default function JournalRoute() {
-  return (
-    <Screen>
-      <TabHeader title="Journal" />
-    </Screen>
-  );
+  return <JournalScreen />;
 }

@@ -65,11 +65,12 @@ export async function findCheckInRecord(
   return record ?? null;
 }
 
-export function upsertCheckIns(
+export async function upsertCheckIns(
   sql: SqliteConnection,
   records: readonly CheckInRecord[],
 ): Promise<void> {
-  return upsertRows(sql, 'check_ins', records, (record) => ({
+  const validRecords = z.array(checkInRecordSchema).parse(records);
+  return upsertRows(sql, 'check_ins', validRecords, (record) => ({
     local_date: record.localDate,
     id: record.id,
     feeling: record.feeling,

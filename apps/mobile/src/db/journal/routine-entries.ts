@@ -1,4 +1,5 @@
 import { routineEntrySchema, type RoutineEntry } from '@catkin/core/journal';
+import { z } from 'zod';
 
 import type { SqliteConnection, SqlValue } from '../../platform/storage';
 import { ALL_DATES, selectRows, upsertRows, type DateRange } from './rows';
@@ -57,11 +58,12 @@ export async function getRoutineEntryRecord(
 }
 
 /** Rejects when an entry's `itemId` is not a stored item. */
-export function upsertRoutineEntries(
+export async function upsertRoutineEntries(
   sql: SqliteConnection,
   entries: readonly RoutineEntry[],
 ): Promise<void> {
-  return upsertRows(sql, 'routine_entries', entries, (entry) => ({
+  const validEntries = z.array(routineEntrySchema).parse(entries);
+  return upsertRows(sql, 'routine_entries', validEntries, (entry) => ({
     id: entry.id,
     item_id: entry.itemId,
     at: entry.at,

@@ -16,11 +16,12 @@ export function listRoutineItems(sql: SqliteConnection): Promise<RoutineItem[]> 
   );
 }
 
-export function upsertRoutineItems(
+export async function upsertRoutineItems(
   sql: SqliteConnection,
   items: readonly RoutineItem[],
 ): Promise<void> {
-  return upsertRows(sql, 'routine_items', items, (item) => ({
+  const validItems = z.array(routineItemSchema).parse(items);
+  return upsertRows(sql, 'routine_items', validItems, (item) => ({
     id: item.id,
     name: item.name,
     unit: item.unit,

@@ -45,7 +45,8 @@ function revertCheckIn(
 
 /**
  * Creates or replaces the check-in of `localDate`, today by default. Rejects a new check-in for a
- * future date; one that is ahead of today only because of travel can still be edited.
+ * future date; one that is ahead of today only because of travel can still be edited. `source`
+ * defaults to the stored one while the feeling is unchanged.
  */
 export function saveCheckIn(
   app: AppContext,
@@ -53,13 +54,14 @@ export function saveCheckIn(
 ): Promise<Undo> {
   const nowMs = app.clock.getNowMs();
   const today = getToday(app);
-  const { localDate = today, source = 'app' } = input;
+  const { localDate = today, feeling } = input;
 
   return writeJournalWithUndo(app, async (sql) => {
     const stored = await findCheckInRecord(sql, localDate);
     if (localDate > today && !stored?.feeling) {
       throw new RangeError(`localDate must not be after ${today}, received ${localDate}`);
     }
+    const source = input.source ?? (stored?.feeling === feeling ? stored.source : 'app');
     const change = { ...input, localDate, source };
     const record = applyCheckInChange(stored, change, nowMs, app.device.createId());
     await storeCheckIn(app, sql, record);
