@@ -1,2 +1,4 @@
+export * from './app-store';
 export * from './entitlement';
+export * from './google-play';
 export * from './plans';

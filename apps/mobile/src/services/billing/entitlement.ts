@@ -3,12 +3,15 @@ import { toTimestamp } from '@catkin/core/dates';
 
 import { storedEntitlement } from '../../db/premium/stored-entitlement';
 import type { AppContext } from '../app-context';
+import { watchForDeletion } from '../current-state';
 
-/** Invalidates every check in flight. The returned function tells whether a later one began. */
-function startRevision({ stores: { premium } }: AppContext): () => boolean {
+/** Invalidates every check in flight. The returned function tells whether this one is outdated. */
+function startRevision(app: AppContext): () => boolean {
+  const { premium } = app.stores;
+  const wasDeleted = watchForDeletion(app);
   const revision = premium.getState().revision + 1;
   premium.setState({ revision });
-  return () => premium.getState().revision !== revision;
+  return () => wasDeleted() || premium.getState().revision !== revision;
 }
 
 /** Reads the last known entitlement unless one is in memory. An unreadable one stays unknown. */

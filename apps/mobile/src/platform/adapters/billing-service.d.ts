@@ -1,0 +1,3 @@
+import type { BillingService } from '../billing-service';
+
+export declare const billingService: BillingService;
