@@ -1,10 +1,5 @@
-import { Screen } from '../../../src/components/ui/screen/Screen';
-import { TabHeader } from '../../../src/components/ui/screen/TabHeader';
+import { ForecastScreen } from '../../../src/components/forecast/ForecastScreen';
 
 export default function ForecastRoute() {
-  return (
-    <Screen>
-      <TabHeader title="Forecast" />
-    </Screen>
-  );
+  return <ForecastScreen />;
 }

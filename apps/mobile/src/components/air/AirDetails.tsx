@@ -1,5 +1,25 @@
+import { POLLUTANTS } from '@catkin/core/air';
 import type { ConditionsSnapshot } from '@catkin/core/conditions';
 
-export function AirDetails(_props: { snapshot: ConditionsSnapshot }) {
-  return null;
+import { ExplainAirCard } from '../ai/ExplainAirCard';
+import { MissingSourceState } from '../conditions/MissingSourceState';
+import { AqiHero } from './AqiHero';
+import { HourlyAqiCard } from './HourlyAqiCard';
+import { PollutantsCard } from './PollutantsCard';
+
+export function AirDetails({ snapshot }: { snapshot: ConditionsSnapshot }) {
+  const { aqi, stale } = snapshot;
+  const hasPollutantData = POLLUTANTS.some((pollutant) => aqi[pollutant] !== null);
+  return (
+    <>
+      {aqi.overall === null ? (
+        <MissingSourceState snapshot={snapshot} source="air" />
+      ) : (
+        <AqiHero aqi={aqi.overall} snapshot={snapshot} />
+      )}
+      {hasPollutantData && <PollutantsCard airQuality={aqi} isStale={stale} />}
+      <HourlyAqiCard snapshot={snapshot} />
+      <ExplainAirCard snapshot={snapshot} />
+    </>
+  );
 }

@@ -1,0 +1,115 @@
+import type { ConditionsSnapshot, ForecastDay } from '@catkin/core/conditions';
+import { getSelectedUpi } from '@catkin/core/pollen';
+import { View } from 'react-native';
+
+import { RADII, SPACING } from '../../../constants/layout';
+import { getUpiTone } from '../../../constants/tones';
+import {
+  describeOutlookDay,
+  formatDayName,
+  formatShortDayName,
+} from '../../../format/forecast/outlook-text';
+import { getUpiLabel } from '../../../format/labels';
+import { useIsStacked } from '../../../hooks/use-layout';
+import { createStylesHook } from '../../../hooks/use-theme';
+import { useToday } from '../../../hooks/use-time';
+import { AppText } from '../../ui/AppText';
+import { Touchable } from '../../ui/controls/Touchable';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/Row';
+import { UpiCircle } from './UpiCircle';
+
+interface DayButtonProps {
+  day: ForecastDay;
+  snapshot: ConditionsSnapshot;
+  /** A row of a list instead of a column of the strip. */
+  isListRow: boolean;
+  isBest: boolean;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function DayButton({
+  day,
+  snapshot: { allergens, stale },
+  isListRow,
+  isBest,
+  isSelected,
+  onPress,
+}: DayButtonProps) {
+  const styles = useStyles();
+  const today = useToday();
+  const hasLargeText = useIsStacked();
+  const upi = getSelectedUpi(day, allergens);
+  const formatName = isListRow && !hasLargeText ? formatDayName : formatShortDayName;
+
+  const name = (
+    <Row gap="xxs">
+      {isBest && <Icon name="star" size={12} color="accent" />}
+      <AppText variant={isListRow ? 'bodyStrong' : 'secondaryStrong'}>
+        {formatName(day.localDate, today)}
+      </AppText>
+    </Row>
+  );
+  const circle = (
+    <UpiCircle upi={upi} tone={stale ? 'none' : getUpiTone(upi)} isEstimated={day.estimated} />
+  );
+  const level = <AppText variant="caption">{getUpiLabel(upi)}</AppText>;
+
+  return (
+    <Touchable
+      aria-label={describeOutlookDay(day, allergens, { today, isBest })}
+      aria-expanded={isSelected}
+      onPress={onPress}
+      style={[
+        styles.button,
+        isListRow ? styles.row : styles.column,
+        isBest && styles.best,
+        isSelected && styles.selected,
+      ]}
+      testID={`outlook-day-${day.localDate}`}
+    >
+      {isListRow ? (
+        <>
+          {circle}
+          <View style={styles.rowText}>
+            {name}
+            {level}
+          </View>
+        </>
+      ) : (
+        <>
+          {name}
+          {circle}
+          {level}
+        </>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  button: {
+    alignItems: 'center',
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: colors.card,
+  },
+  column: { flex: 1, gap: SPACING.sm, paddingVertical: SPACING.sm },
+  row: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  rowText: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  best: { backgroundColor: colors.muted },
+  selected: { borderColor: colors.accent },
+}));

@@ -1,0 +1,66 @@
+import { isUnhealthyAqi } from '@catkin/core/air';
+import type { ConditionsSnapshot, ForecastDay } from '@catkin/core/conditions';
+import { formatLocalDate, type LocalDate } from '@catkin/core/dates';
+import { getSelectedUpi, POLLEN_TYPES, type Allergen } from '@catkin/core/pollen';
+
+import { formatWeekday } from '../dates';
+import { getUpiLabel } from '../labels';
+import { formatAllergens, formatAqi } from '../snapshot-text';
+import { describeMissingSource } from './source-text';
+
+const MAX_NAMED_ALLERGEN_COUNT = 3;
+
+/** "grass and oak", "all pollens", "your 5 pollens". */
+export function summarizeAllergens(allergens: readonly Allergen[]): string {
+  if (POLLEN_TYPES.every((type) => allergens.includes(type))) return 'all pollens';
+  return allergens.length > MAX_NAMED_ALLERGEN_COUNT
+    ? `your ${allergens.length} pollens`
+    : formatAllergens(allergens);
+}
+
+/** "Today" or "Wednesday". */
+export function formatDayName(localDate: LocalDate, today: LocalDate): string {
+  return localDate === today ? 'Today' : formatWeekday(localDate);
+}
+
+/** "Today" or "Wed". */
+export function formatShortDayName(localDate: LocalDate, today: LocalDate): string {
+  return localDate === today ? 'Today' : formatLocalDate(localDate, 'ddd');
+}
+
+/** Never calls today the best day while its air is unhealthy. */
+export function describeOutlook(
+  snapshot: ConditionsSnapshot,
+  bestDay: ForecastDay | null,
+): { title: string; subtitle?: string } {
+  const { stale, localDate, aqi } = snapshot;
+  if (stale) return { title: `Forecast from ${formatWeekday(localDate)}` };
+  if (!bestDay) {
+    return { title: 'No pollen forecast', subtitle: describeMissingSource(snapshot, 'pollen') };
+  }
+  if (bestDay.localDate === localDate && isUnhealthyAqi(aqi.overall)) {
+    return {
+      title: 'Today has your lowest pollen',
+      subtitle: `But mind the air: ${formatAqi(aqi.overall)}`,
+    };
+  }
+  return { title: `${formatDayName(bestDay.localDate, localDate)} is your best day` };
+}
+
+/** The spoken label of one day of the strip. */
+export function describeOutlookDay(
+  day: ForecastDay,
+  allergens: readonly Allergen[],
+  { today, isBest }: { today: LocalDate; isBest: boolean },
+): string {
+  const upi = getSelectedUpi(day, allergens);
+  return [
+    formatDayName(day.localDate, today),
+    upi,
+    getUpiLabel(upi),
+    day.estimated ? 'estimate' : null,
+    isBest ? 'best day' : null,
+  ]
+    .filter((part) => part !== null)
+    .join(', ');
+}
