@@ -3,7 +3,7 @@ import type { Tone } from '../constants/colors';
 export interface LiveStatusContent {
   /** The letter, or a dash when the day has no grade. */
   grade: string;
-  /** "Grass 4" */
+  /** "Grass 4", or the AQI when the air is unhealthy. */
   shortTitle: string;
   /** "D · Grass 4 High" */
   title: string;

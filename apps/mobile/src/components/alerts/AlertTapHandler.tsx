@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useApp } from '../../hooks/use-app';
-import { useSetting } from '../../hooks/use-settings';
 
 const ROUTES: Record<AlertType, string> = {
   briefing: '/',
@@ -22,11 +21,13 @@ function openAlertRoute(type: AlertType): void {
 
 /** Opens the screen of a tapped alert, with only the tabs behind it. Mount it beside the navigator. */
 export function AlertTapHandler() {
-  const { alerts } = useApp();
-  const isOnboarded = useSetting('onboarded');
+  const { alerts, stores } = useApp();
   useEffect(
-    () => (isOnboarded ? alerts.subscribeToTaps(openAlertRoute) : undefined),
-    [alerts, isOnboarded],
+    () =>
+      alerts.subscribeToTaps((type) => {
+        if (stores.settings.getState().onboarded) openAlertRoute(type);
+      }),
+    [alerts, stores],
   );
   return null;
 }

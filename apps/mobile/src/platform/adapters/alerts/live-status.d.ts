@@ -1,0 +1,3 @@
+import type { LiveStatus } from '../../live-status';
+
+export declare const liveStatus: LiveStatus;

@@ -1,0 +1,3 @@
+import type { TimePickerComponent } from '../../time-picker';
+
+export declare const TimePicker: TimePickerComponent;
