@@ -1,0 +1,4 @@
+export * from './build-report';
+export * from './export-period';
+export * from './report-statistics';
+export * from './timeline';
