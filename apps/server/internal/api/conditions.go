@@ -33,7 +33,8 @@ func (h *handlers) GetConditions(w http.ResponseWriter, r *http.Request, params 
 	if isCompressed {
 		header.Set("Content-Encoding", "gzip")
 	}
-	_, _ = w.Write(body) // An error means that the client has disconnected.
+	// An error means that the client has disconnected.
+	_, _ = w.Write(body) //nolint:gosec // The body is encoded JSON, served with nosniff.
 }
 
 // acceptsGzip reports whether acceptEncoding lists gzip with a weight above 0.

@@ -19,7 +19,7 @@ const (
 	clientLimit = 20
 )
 
-var serverError = &provider.Error{Outcome: provider.OutcomeServerError}
+var errServer = &provider.Error{Outcome: provider.OutcomeServerError}
 
 type fakeStore struct {
 	Store
@@ -60,7 +60,7 @@ func TestCircuitOpensAfterFailures(t *testing.T) {
 		failureCount     int
 		expectedDuration time.Duration
 	}{
-		"five server errors":  {serverError, 5, 30 * time.Second},
+		"five server errors":  {errServer, 5, 30 * time.Second},
 		"one 429":             {&provider.Error{Outcome: provider.OutcomeRateLimited}, 1, 30 * time.Second},
 		"429 and Retry-After": {&provider.Error{Outcome: provider.OutcomeRateLimited, RetryAfter: time.Minute}, 1, time.Minute},
 		"long Retry-After":    {&provider.Error{Outcome: provider.OutcomeRateLimited, RetryAfter: time.Hour}, 1, 10 * time.Minute},
@@ -80,7 +80,7 @@ func TestSuccessResetsTheFailureCount(t *testing.T) {
 	fixture := newGuardFixture(t)
 
 	for range 2 {
-		require.Error(t, fixture.runFetches(4, serverError))
+		require.Error(t, fixture.runFetches(4, errServer))
 		assert.NoError(t, fixture.runFetches(1, nil))
 	}
 }

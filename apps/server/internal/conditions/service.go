@@ -78,7 +78,7 @@ func NewService(sources Sources, observer sourcecache.Observer, now func() time.
 		responses: otter.Must(&otter.Options[responseKey, response]{
 			MaximumWeight: maxCacheBytes,
 			Weigher: func(_ responseKey, cached response) uint32 {
-				return uint32(responseOverheadBytes + cap(cached.body))
+				return uint32(responseOverheadBytes + cap(cached.body)) //nolint:gosec // A body has a few kilobytes.
 			},
 			ExpiryCalculator: otter.ExpiryWritingFunc(func(entry otter.Entry[responseKey, response]) time.Duration {
 				return max(entry.Value.expiresAt.Sub(now()), time.Second)
@@ -93,14 +93,18 @@ func (s *Service) GetCompressed(ctx context.Context, query Query) ([]byte, error
 	now := s.now()
 	key := responseKey{cell: query.Cell, zoneName: query.Zone.String(), localDate: calendar.GetDate(now, query.Zone)}
 
-	cached, _ := s.responses.GetIfPresent(key)
-	isHit := now.Before(cached.expiresAt)
+	current, _ := s.responses.GetIfPresent(key)
+	isHit := now.Before(current.expiresAt)
 	s.observer.ObserveCacheLookup("response", isHit)
-	if isHit {
-		return cached.body, cached.err
+	if !isHit {
+		current = s.loadResponse(ctx, query, key)
 	}
+	return current.body, current.err
+}
 
-	buildKey := fmt.Sprint(key.cell, key.zoneName, key.localDate.Unix())
+// loadResponse builds and caches the response. Concurrent requests for key share one build.
+func (s *Service) loadResponse(ctx context.Context, query Query, key responseKey) response {
+	buildKey := fmt.Sprintf("%s %s %d", key.cell, key.zoneName, key.localDate.Unix())
 	for {
 		shared, _, _ := s.builds.Do(buildKey, func() (any, error) {
 			built := s.buildResponse(ctx, query, key.localDate)
@@ -111,7 +115,7 @@ func (s *Service) GetCompressed(ctx context.Context, query Query) ([]byte, error
 		})
 		// A build that another client's limit degraded is repeated for this client.
 		if built := shared.(response); built.limitedClientKey == "" || built.limitedClientKey == query.ClientKey {
-			return built.body, built.err
+			return built
 		}
 	}
 }
