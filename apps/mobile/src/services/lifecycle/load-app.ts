@@ -3,6 +3,7 @@ import { DEFAULT_SETTINGS } from '@catkin/core/settings';
 import { storedConditions } from '../../db/stored-conditions';
 import { storedSettings } from '../../db/stored-settings';
 import type { AppContext } from '../app-context';
+import { loadEntitlement } from '../billing/entitlement';
 import { updateRenderedTime } from './rendered-time';
 
 /**
@@ -17,6 +18,7 @@ export function loadApp(app: AppContext): Promise<boolean> {
       const [settings, cache] = await Promise.all([
         storedSettings.read(keyValueStorage),
         storedConditions.read(keyValueStorage).catch(() => null),
+        loadEntitlement(app),
       ]);
       stores.settings.setState(settings ?? DEFAULT_SETTINGS);
       stores.conditions.setState({ cache: cache ?? [] });

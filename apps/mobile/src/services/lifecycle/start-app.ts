@@ -1,7 +1,9 @@
 import { MINUTE_MS } from '@catkin/core/dates';
 import { AppState } from 'react-native';
 
+import { watchAiAccess } from '../ai/watch-ai-access';
 import type { AppContext } from '../app-context';
+import { watchEntitlement } from '../billing/entitlement';
 import { refreshConditions } from '../conditions/refresh-conditions';
 import { getToday } from '../current-state';
 import { updateRenderedTime } from './rendered-time';
@@ -77,9 +79,14 @@ function watchForeground(app: AppContext): Unsubscribe {
 
 /** Keeps the app current while its screens are mounted. Returns the function that stops it. */
 export function startApp(app: AppContext): Unsubscribe {
-  const unsubscribers = [watchClock, watchNetwork, watchStores, watchForeground].map((watch) =>
-    watch(app),
-  );
+  const unsubscribers = [
+    watchClock,
+    watchNetwork,
+    watchStores,
+    watchForeground,
+    watchEntitlement,
+    watchAiAccess,
+  ].map((watch) => watch(app));
   void synchronizeApp(app, 'foreground');
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

@@ -1,4 +1,5 @@
 import { loadAiConsent } from '../ai/ai-consent';
+import { requestMorningReading } from '../ai/request-reading';
 import { reconcileScheduledAlerts } from '../alerts/reconcile-scheduled-alerts';
 import { updateLiveStatus } from '../alerts/update-live-status';
 import type { AppContext } from '../app-context';
@@ -45,5 +46,6 @@ export async function synchronizeApp(
     refreshConditions,
     ...(trigger === 'foreground' ? foregroundSteps : []),
   ]);
+  if (trigger === 'foreground') void requestMorningReading(app);
   await updateSurfaces(app);
 }
