@@ -42,23 +42,18 @@ function isPlausible(metric: HealthMetric, value: number): boolean {
   return value >= 1 && value <= MAX_VALUES[metric];
 }
 
-function groupValuesByDate(samples: HealthSample[], timezone: string): Map<LocalDate, number[]> {
-  const valuesByDate = new Map<LocalDate, number[]>();
-  for (const { instantMs, value } of samples) {
-    const localDate = getLocalDate(instantMs, timezone);
-    const values = valuesByDate.get(localDate) ?? [];
-    values.push(value);
-    valuesByDate.set(localDate, values);
-  }
-  return valuesByDate;
+function listValuesIn(samples: HealthSample[], { startMs, endMs }: TimeInterval): number[] {
+  return samples
+    .filter(({ instantMs }) => startMs <= instantMs && instantMs < endMs)
+    .map(({ value }) => value);
 }
 
-function computeDailySleep(sessionMinutes: number[] = []): number | null {
+function computeDailySleep(sessionMinutes: number[]): number | null {
   const totalMin = Math.round(sessionMinutes.reduce((sum, minutes) => sum + minutes, 0));
   return isPlausible('sleepMin', totalMin) ? totalMin : null;
 }
 
-function computeDailyMedian(metric: HealthMetric, values: number[] = []): number | null {
+function computeDailyMedian(metric: HealthMetric, values: number[]): number | null {
   const median = computeMedian(values.filter((value) => isPlausible(metric, value)));
   return median === null ? null : Math.round(median);
 }
@@ -76,16 +71,21 @@ export function buildHealthDays(
     instantMs: endMs,
     value: asleepMs / MINUTE_MS,
   }));
-  const sleepByDate = groupValuesByDate(sleepSamples, timezone);
-  const hrvByDate = groupValuesByDate(records.hrvMs, timezone);
-  const restingHrByDate = groupValuesByDate(records.restingHr, timezone);
+
+  function buildHealthDay(localDate: LocalDate): HealthDaily {
+    const interval = {
+      startMs: getInstantAt(localDate, '00:00', timezone),
+      endMs: getInstantAt(addDays(localDate, 1), '00:00', timezone),
+    };
+    return {
+      localDate,
+      sleepMin: computeDailySleep(listValuesIn(sleepSamples, interval)),
+      hrvMs: computeDailyMedian('hrvMs', listValuesIn(records.hrvMs, interval)),
+      restingHr: computeDailyMedian('restingHr', listValuesIn(records.restingHr, interval)),
+    };
+  }
 
   return listDates(getBaselineStartDate(today), today)
-    .map((localDate) => ({
-      localDate,
-      sleepMin: computeDailySleep(sleepByDate.get(localDate)),
-      hrvMs: computeDailyMedian('hrvMs', hrvByDate.get(localDate)),
-      restingHr: computeDailyMedian('restingHr', restingHrByDate.get(localDate)),
-    }))
+    .map(buildHealthDay)
     .filter((day) => HEALTH_METRICS.some((metric) => day[metric] !== null));
 }

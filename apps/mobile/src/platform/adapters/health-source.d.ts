@@ -1,0 +1,3 @@
+import type { HealthSource } from '../health-source';
+
+export declare const healthSource: HealthSource;
