@@ -1,0 +1,2 @@
+// The manifest's backup rules already exclude all of the app's files.
+export { openSqlite as openJournalDatabase } from '../sqlite';

@@ -1,0 +1,3 @@
+import type { VoiceAssistant } from '../../voice-assistant';
+
+export const voiceAssistant: VoiceAssistant;
