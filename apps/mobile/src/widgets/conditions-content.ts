@@ -81,7 +81,9 @@ function buildFreshContent(
   });
 
   const window = findBestOutdoorWindow(snapshot);
-  const bestTime = window ? formatHourRange(window.startTime, window.endTime, preferences) : NO_VALUE;
+  const bestTime = window
+    ? formatHourRange(window.startTime, window.endTime, preferences)
+    : NO_VALUE;
   const bestTimeTile = {
     label: window?.isTomorrow ? 'Best time tomorrow' : 'Best time out',
     value: bestTime,
@@ -96,7 +98,8 @@ function buildFreshContent(
     letter: grade ?? NO_VALUE,
     airWarning,
     footnote: isPlainWindow ? `Best time ${bestTime}` : placeholder.detail,
-    segments: grade && upi !== null ? Array.from({ length: MAX_UPI }, (_, index) => index < upi) : [],
+    segments:
+      grade && upi !== null ? Array.from({ length: MAX_UPI }, (_, index) => index < upi) : [],
     tiles: [bestTimeTile, buildTomorrowTile(snapshot)],
     colors: getWidgetColors(getSnapshotTone(snapshot), getUpiTone(upi)),
   };

@@ -52,7 +52,10 @@ export function CheckInButtons({
               backgroundColor: colors.card,
             }}
           >
-            <SvgWidget svg={buildFaceSvg(feeling, colors[feeling])} style={{ width: 18, height: 18 }} />
+            <SvgWidget
+              svg={buildFaceSvg(feeling, colors[feeling])}
+              style={{ width: 18, height: 18 }}
+            />
             <WidgetText text={label} variant="secondaryStrong" color={colors.text} />
           </FlexWidget>
         ))}

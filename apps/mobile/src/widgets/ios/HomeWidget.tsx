@@ -39,7 +39,11 @@ function renderHomeWidget(props: HomeWidgetProps, environment: Environment) {
   const colors =
     props.colors[environment.widgetRenderingMode === 'fullColor' ? scheme : 'monochrome'];
   const cardShape = shapes.roundedRectangle({ cornerRadius: 12 });
-  const symbols = { good: 'hand.thumbsup', okay: 'minus.circle', rough: 'hand.thumbsdown' } as const;
+  const symbols = {
+    good: 'hand.thumbsup',
+    okay: 'minus.circle',
+    rough: 'hand.thumbsdown',
+  } as const;
   const summaryModifiers = [accessibilityElement(), accessibilityLabel(props.spokenText)];
 
   function renderText(

@@ -28,7 +28,9 @@ function renderLockScreenWidget(props: WidgetContent, environment: WidgetEnviron
 
   function renderText(text: string, size: number, weight: 'regular' | 'semibold' | 'bold') {
     return (
-      <Text modifiers={[font({ size, weight }), lineLimit(1), minimumScaleFactor(0.6)]}>{text}</Text>
+      <Text modifiers={[font({ size, weight }), lineLimit(1), minimumScaleFactor(0.6)]}>
+        {text}
+      </Text>
     );
   }
 
