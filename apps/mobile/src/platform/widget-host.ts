@@ -38,6 +38,8 @@ export interface WidgetContent {
   detail: string;
   /** The Lock Screen's second line: "Best time 7–9 AM". */
   footnote: string;
+  /** The Lock Screen's one-line form: "D · Grass 4 High". */
+  inlineText: string;
   /** Whether each segment of the pollen bar is filled. Empty without a grade. */
   segments: boolean[];
   tiles: WidgetTile[];

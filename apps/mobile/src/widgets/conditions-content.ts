@@ -98,6 +98,7 @@ function buildFreshContent(
     letter: grade ?? NO_VALUE,
     airWarning,
     footnote: isPlainWindow ? `Best time ${bestTime}` : placeholder.detail,
+    inlineText: [grade, airWarning, placeholder.headline].filter(Boolean).join(' · '),
     segments:
       grade && upi !== null ? Array.from({ length: MAX_UPI }, (_, index) => index < upi) : [],
     tiles: [bestTimeTile, buildTomorrowTile(snapshot)],

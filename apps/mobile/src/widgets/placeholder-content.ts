@@ -15,6 +15,7 @@ export function buildPlaceholderContent(text: PlaceholderText): WidgetContent {
     letter: NO_VALUE,
     airWarning: '',
     footnote: text.detail,
+    inlineText: text.headline,
     segments: [],
     tiles: [],
     feeling: '',

@@ -1,16 +1,11 @@
 import type { Feeling } from '@catkin/core/journal';
 import { FlexWidget, SvgWidget } from 'react-native-android-widget';
 
+import { MOUTH_PATHS } from '../../constants/feeling-faces';
 import { BUTTON_HEIGHT, RADII, SPACING } from '../../constants/layout';
 import { WidgetText, type AndroidWidgetProps } from './widget-parts';
 
 export const CHECK_IN_ACTION = 'CHECK_IN';
-
-const MOUTH_PATHS: Record<Feeling, string> = {
-  good: 'M8 14.5q4 4 8 0',
-  okay: 'M8.5 15.5h7',
-  rough: 'M8 16.5q4-4 8 0',
-};
 
 function buildFaceSvg(feeling: Feeling, color: string): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24" fill="none" stroke="${color}" stroke-width="1.8" stroke-linecap="round"><circle cx="12" cy="12" r="10"/><path d="M9 9v1M15 9v1${MOUTH_PATHS[feeling]}"/></svg>`;

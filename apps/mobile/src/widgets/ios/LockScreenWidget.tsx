@@ -35,11 +35,9 @@ function renderLockScreenWidget(props: WidgetContent, environment: WidgetEnviron
   }
 
   if (environment.widgetFamily === 'accessoryInline') {
-    const grade = props.segments.length > 0 ? props.letter : '';
-    const text = [grade, props.airWarning, props.headline].filter(Boolean).join(' · ');
     return (
       <HStack modifiers={rootModifiers}>
-        <Text>{text}</Text>
+        <Text>{props.inlineText}</Text>
       </HStack>
     );
   }
