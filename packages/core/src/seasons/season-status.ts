@@ -1,6 +1,6 @@
 import type { ConditionsSnapshot } from '../conditions';
 import { addMonths, countDaysBetween, type LocalDate } from '../dates';
-import type { PollenLevels, PollenType } from '../pollen';
+import { isPlant, type Plant, type PollenLevels, type PollenType } from '../pollen';
 import { findTypicalSeason, getMonth, isWithinSeason, type Season } from './typical-seasons';
 import { getMonthStartDate, MONTH_COUNT } from './year-position';
 
@@ -35,6 +35,10 @@ function computeCountdown(season: Season, localDate: LocalDate): SeasonCountdown
 function getReportedStatus({ pollen }: PollenLevels, type: PollenType): boolean | null {
   const statuses = pollen.flatMap((row) => (row.type === type ? (row.inSeason ?? []) : []));
   return statuses.length === 0 ? null : statuses.includes(true);
+}
+
+export function listPlantsInSeason({ pollen }: PollenLevels): Plant[] {
+  return pollen.flatMap(({ plant, inSeason }) => (inSeason && isPlant(plant) ? [plant] : []));
 }
 
 export function getSeasonStatus(snapshot: ConditionsSnapshot, type: PollenType): SeasonStatus {

@@ -1,5 +1,5 @@
 import type { HourlyAqi } from '@catkin/core/forecast';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { applyOpacity } from '../../constants/colors';
 import { RADII, SPACING } from '../../constants/layout';
@@ -26,13 +26,26 @@ interface HourlyAqiChartProps {
   isStale: boolean;
 }
 
+/** A label above the plot, with a line down to the bar that is centered at `left`. */
+function NowMarker({ left, barHeight }: { left: DimensionValue; barHeight: number }) {
+  const backgroundColor = useColors().text;
+  return (
+    <View style={[styles.now, { left, bottom: barHeight + SPACING.xxs }]}>
+      <AppText variant="captionStrong" allowFontScaling={false}>
+        Now
+      </AppText>
+      <View style={[styles.nowLine, { backgroundColor }]} />
+    </View>
+  );
+}
+
 export function HourlyAqiChart({ label, hours, highestAqi, isStale }: HourlyAqiChartProps) {
   const { tones } = useColors();
   const preferences = useFormatPreferences();
   const getBarHeight = (aqi: number | null) =>
     Math.max(MIN_BAR_HEIGHT, (PLOT_HEIGHT * (aqi ?? 0)) / Math.max(MIN_AXIS_AQI, highestAqi));
   const getOffset = (index: number) => `${(100 * index) / hours.length}%` as const;
-  const currentIndex = hours.findIndex(({ isCurrent }) => isCurrent);
+  const currentHour = hours.find(({ isCurrent }) => isCurrent);
 
   return (
     <View accessible role="img" aria-label={label} testID="fixed-size-hourly-aqi">
@@ -43,18 +56,11 @@ export function HourlyAqiChart({ label, hours, highestAqi, isStale }: HourlyAqiC
           const height = getBarHeight(aqi);
           return <View key={time} style={[styles.bar, { height, backgroundColor }]} />;
         })}
-        {currentIndex >= 0 && (
-          <AppText
-            variant="captionStrong"
-            allowFontScaling={false}
-            isCentered
-            style={[
-              styles.now,
-              { left: getOffset(currentIndex + 0.5), bottom: getBarHeight(highestAqi) },
-            ]}
-          >
-            Now
-          </AppText>
+        {currentHour && (
+          <NowMarker
+            left={getOffset(hours.indexOf(currentHour) + 0.5)}
+            barHeight={getBarHeight(currentHour.aqi)}
+          />
         )}
       </View>
       <View style={styles.axis}>
@@ -80,15 +86,17 @@ const styles = StyleSheet.create({
   plot: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    paddingTop: TYPOGRAPHY.captionStrong.lineHeight + SPACING.xs,
+    paddingTop: TYPOGRAPHY.captionStrong.lineHeight + SPACING.sm,
   },
   bar: { flex: 1, marginHorizontal: 1.5, borderRadius: RADII.badge / 2 },
   now: {
     position: 'absolute',
     width: NOW_LABEL_WIDTH,
     marginLeft: -NOW_LABEL_WIDTH / 2,
-    paddingBottom: SPACING.xs,
+    top: 0,
+    alignItems: 'center',
   },
+  nowLine: { flex: 1, width: 1 },
   axis: { height: TYPOGRAPHY.caption.lineHeight, marginTop: SPACING.sm },
   tick: { position: 'absolute' },
 });

@@ -17,7 +17,7 @@ interface PollenBreakdownProps {
 
 function getRowNote({ allergen, usesTypeValue }: PollenRow): string | undefined {
   if (!usesTypeValue) return undefined;
-  return `Not reported here, so this is the level for all ${getPollenType(allergen)} pollen.`;
+  return `Not reported here. This is the ${getPollenType(allergen)} level.`;
 }
 
 /** One day's types and plants, the user's allergens first. The parent sets the gap between rows. */
@@ -62,7 +62,7 @@ export function PollenBreakdown({ levels, allergens, isStale }: PollenBreakdownP
       {absentPlants.length > 0 && (
         <AppText variant="secondary">
           <AppText variant="secondaryStrong" color="secondaryText">
-            0 None:{' '}
+            None in the air:{' '}
           </AppText>
           {formatAllergens(absentPlants)}
         </AppText>

@@ -1,9 +1,10 @@
 import type { ConditionsSnapshot } from '@catkin/core/conditions';
 import { POLLEN_TYPES } from '@catkin/core/pollen';
-import { getSeasonStatus } from '@catkin/core/seasons';
+import { getSeasonStatus, listPlantsInSeason } from '@catkin/core/seasons';
 
 import { describeSeasonStatus } from '../../format/forecast/season-text';
 import { ALLERGEN_LABELS } from '../../format/labels';
+import { formatAllergens } from '../../format/snapshot-text';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { CardHeader } from '../ui/CardHeader';
@@ -16,9 +17,13 @@ export function SeasonsCard({ snapshot }: { snapshot: ConditionsSnapshot }) {
   const hasCalendar = statuses.some(({ typicalSeason }) => typicalSeason !== null);
   if (!hasCalendar && statuses.every(({ inSeason }) => inSeason === null)) return null;
 
+  const plants = listPlantsInSeason(snapshot);
   return (
     <Card testID="seasons">
-      <CardHeader title="Seasons" />
+      <CardHeader
+        title="Seasons"
+        subtitle={plants.length > 0 ? `Plants in season: ${formatAllergens(plants)}` : undefined}
+      />
       {statuses.map((status) => (
         <Column key={status.type} gap="xs" accessible testID={`season-${status.type}`}>
           <Row gap="xs" isSpread canWrap>

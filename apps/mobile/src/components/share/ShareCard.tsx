@@ -1,4 +1,5 @@
 import type { ConditionsSnapshot } from '@catkin/core/conditions';
+import { getPollenType, type AllergenLevel } from '@catkin/core/pollen';
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 
@@ -52,6 +53,12 @@ function CardTile({ title, value, level, tone }: CardTileProps) {
   );
 }
 
+function getPollenTitle(level: AllergenLevel | null): string {
+  if (!level || level.upi === 0) return 'Pollen';
+  const { allergen, usesTypeValue } = level;
+  return ALLERGEN_LABELS[usesTypeValue ? getPollenType(allergen) : allergen];
+}
+
 export function ShareCard({ snapshot, ref }: { snapshot: ConditionsSnapshot; ref: ViewRef }) {
   const styles = useStyles();
   const tone = getSnapshotTone(snapshot);
@@ -85,7 +92,7 @@ export function ShareCard({ snapshot, ref }: { snapshot: ConditionsSnapshot; ref
       </Column>
       <Row>
         <CardTile
-          title={topAllergen && upi ? ALLERGEN_LABELS[topAllergen.allergen] : 'Pollen'}
+          title={getPollenTitle(topAllergen)}
           value={upi}
           level={estimated ? `${getUpiLabel(upi)} (estimate)` : getUpiLabel(upi)}
           tone={stale ? 'none' : getUpiTone(upi)}
@@ -97,13 +104,9 @@ export function ShareCard({ snapshot, ref }: { snapshot: ConditionsSnapshot; ref
           tone={stale ? 'none' : getAqiTone(aqi)}
         />
       </Row>
-      <View style={styles.credits}>
-        {[POLLEN_CREDIT, AIR_AND_WEATHER_CREDIT].map((credit) => (
-          <CardText key={credit} variant="caption" color={tone} isCentered>
-            {credit}
-          </CardText>
-        ))}
-      </View>
+      <CardText variant="caption" color={tone} numberOfLines={2} isCentered>
+        {`${POLLEN_CREDIT}. ${AIR_AND_WEATHER_CREDIT}`}
+      </CardText>
     </View>
   );
 }
@@ -123,5 +126,4 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.control,
     backgroundColor: colors.card,
   },
-  credits: { marginHorizontal: -SPACING.lg },
 }));

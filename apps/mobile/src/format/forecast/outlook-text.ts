@@ -28,7 +28,11 @@ export function formatShortDayName(localDate: LocalDate, today: LocalDate): stri
   return localDate === today ? 'Today' : formatLocalDate(localDate, 'ddd');
 }
 
-/** Never calls today the best day while its air is unhealthy. */
+/** Such a day can have the lowest pollen, but no text calls it the best day. */
+function hasUnhealthyAir(day: ForecastDay, { localDate, aqi }: ConditionsSnapshot): boolean {
+  return day.localDate === localDate && isUnhealthyAqi(aqi.overall);
+}
+
 export function describeOutlook(
   snapshot: ConditionsSnapshot,
   bestDay: ForecastDay | null,
@@ -38,7 +42,7 @@ export function describeOutlook(
   if (!bestDay) {
     return { title: 'No pollen forecast', subtitle: describeMissingSource(snapshot, 'pollen') };
   }
-  if (bestDay.localDate === localDate && isUnhealthyAqi(aqi.overall)) {
+  if (hasUnhealthyAir(bestDay, snapshot)) {
     return {
       title: 'Today has your lowest pollen',
       subtitle: `But mind the air: ${formatAqi(aqi.overall)}`,
@@ -50,16 +54,17 @@ export function describeOutlook(
 /** The spoken label of one day of the strip. */
 export function describeOutlookDay(
   day: ForecastDay,
-  allergens: readonly Allergen[],
+  snapshot: ConditionsSnapshot,
   { today, isBest }: { today: LocalDate; isBest: boolean },
 ): string {
-  const upi = getSelectedUpi(day, allergens);
+  const upi = getSelectedUpi(day, snapshot.allergens);
+  const starLabel = hasUnhealthyAir(day, snapshot) ? 'lowest pollen' : 'best day';
   return [
     formatDayName(day.localDate, today),
     upi,
     getUpiLabel(upi),
     day.estimated ? 'estimate' : null,
-    isBest ? 'best day' : null,
+    isBest ? starLabel : null,
   ]
     .filter((part) => part !== null)
     .join(', ');

@@ -31,7 +31,7 @@ interface DayButtonProps {
 
 export function DayButton({
   day,
-  snapshot: { allergens, stale },
+  snapshot,
   isListRow,
   isBest,
   isSelected,
@@ -40,7 +40,7 @@ export function DayButton({
   const styles = useStyles();
   const today = useToday();
   const hasLargeText = useIsStacked();
-  const upi = getSelectedUpi(day, allergens);
+  const upi = getSelectedUpi(day, snapshot.allergens);
   const formatName = isListRow && !hasLargeText ? formatDayName : formatShortDayName;
 
   const name = (
@@ -52,13 +52,17 @@ export function DayButton({
     </Row>
   );
   const circle = (
-    <UpiCircle upi={upi} tone={stale ? 'none' : getUpiTone(upi)} isEstimated={day.estimated} />
+    <UpiCircle
+      upi={upi}
+      tone={snapshot.stale ? 'none' : getUpiTone(upi)}
+      isEstimated={day.estimated}
+    />
   );
   const level = <AppText variant="caption">{getUpiLabel(upi)}</AppText>;
 
   return (
     <Touchable
-      aria-label={describeOutlookDay(day, allergens, { today, isBest })}
+      aria-label={describeOutlookDay(day, snapshot, { today, isBest })}
       aria-expanded={isSelected}
       onPress={onPress}
       style={[
