@@ -69,7 +69,7 @@ export default defineConfig(
     rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
   },
   {
-    files: ['apps/mobile/{*,plugins/**/*}.js', 'dev/preview/*.js'],
+    files: ['apps/mobile/{*,plugins/**/*}.js', 'dev/*/*.js'],
     languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
   },
   importBoundaryConfigs,

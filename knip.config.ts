@@ -3,7 +3,7 @@ import type { KnipConfig } from 'knip';
 export default {
   ignoreBinaries: ['expo', 'golangci-lint'],
   // The preview compiles the app's source and uses the app's dependencies.
-  ignoreIssues: { 'dev/preview/**': ['unlisted'] },
+  ignoreIssues: { 'dev/{baseline,preview}/**': ['unlisted'] },
   workspaces: {
     '.': {
       entry: ['scripts/bench/*.bench.ts'],
@@ -21,6 +21,7 @@ export default {
       ignoreDependencies: ['punycode'],
     },
     'dev/fake-server': { entry: ['src/main.ts', '**/*.test.ts'] },
+    'dev/baseline': { entry: ['app/*.tsx'] },
     'dev/preview': {},
     'packages/core': { entry: ['**/*.test.ts'], includeEntryExports: true },
   },

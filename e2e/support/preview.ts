@@ -14,10 +14,13 @@ const HOST = '127.0.0.1';
 const API_PATH = '/api';
 const FAKE_SERVER_PATH = '/fake';
 
-/** Exports the preview's web build in production mode. */
-export function exportPreview(outputDirectory: string): Promise<void> {
+/** Exports a project's web build in production mode. */
+export function exportPreview(
+  outputDirectory: string,
+  projectDirectory = 'dev/preview',
+): Promise<void> {
   return runExpoExport({
-    projectDirectory: 'dev/preview',
+    projectDirectory,
     outputDirectory,
     args: ['--platform', 'web'],
     env: { EXPO_PUBLIC_API_URL: API_PATH, EXPO_PUBLIC_FAKE_SERVER_URL: FAKE_SERVER_PATH },

@@ -83,6 +83,7 @@ export function formatHeadline(snapshot: ConditionsSnapshot): string {
   if (stale) return formatStaleHeadline(snapshot);
   if (isUnhealthyAqi(aqi.overall))
     return `The air is ${getShortAqiLabel(aqi.overall).toLowerCase()}`;
+  if (snapshot.sources.pollen.status === 'not_covered') return 'No pollen data here';
   if (!grade || !topAllergen) return 'No grade right now';
   if (topAllergen.upi === 0) return 'None of your pollens today';
 

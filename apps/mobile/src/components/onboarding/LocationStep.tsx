@@ -9,6 +9,7 @@ import { GpsFailureBanner } from '../location/GpsFailureBanner';
 import { Button } from '../ui/controls/Button';
 import { ListGroup } from '../ui/lists/ListGroup';
 import { ListRow } from '../ui/lists/ListRow';
+import { LocationIllustration } from './LocationIllustration';
 import { OnboardingStep, type StepProps } from './OnboardingStep';
 
 export function LocationStep({ onNext, ...step }: StepProps) {
@@ -46,6 +47,7 @@ export function LocationStep({ onNext, ...step }: StepProps) {
       {...step}
       title="Where are you?"
       text="Pollen and air change from town to town."
+      illustration={<LocationIllustration />}
       footer={
         <>
           {renderGpsButton('primary')}
@@ -72,7 +74,7 @@ export function LocationStep({ onNext, ...step }: StepProps) {
         <ListRow
           icon="eye-off-outline"
           title="Only while the app is open"
-          hint="Catkin never follows you in the background"
+          hint="Never in the background"
         />
       </ListGroup>
     </OnboardingStep>

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { WELLNESS_NOTICE } from '../../format/labels';
+import { useIsCompact } from '../../hooks/use-layout';
 import { AppText } from '../ui/AppText';
 import { BrandMark } from '../ui/BrandMark';
 import { Card } from '../ui/Card';
@@ -10,6 +11,7 @@ import { ListRow } from '../ui/lists/ListRow';
 import { OnboardingStep, type StepProps } from './OnboardingStep';
 
 export function WelcomeStep({ onNext, ...step }: StepProps) {
+  const markSize = useIsCompact() ? 112 : 208;
   return (
     <OnboardingStep
       {...step}
@@ -17,7 +19,7 @@ export function WelcomeStep({ onNext, ...step }: StepProps) {
       text="Know what kind of day it is before you step outside."
       illustration={
         <Card tone="accent" style={styles.illustration}>
-          <BrandMark size={132} />
+          <BrandMark size={markSize} />
         </Card>
       }
       footer={<Button label="I understand" onPress={onNext} testID="onboarding-next" />}
@@ -29,7 +31,7 @@ export function WelcomeStep({ onNext, ...step }: StepProps) {
         <ListRow
           icon="sunny-outline"
           title="One grade, A+ to F"
-          hint="From your pollens, the air and the weather"
+          hint="From your pollens, air and weather"
         />
         <ListRow
           icon="happy-outline"

@@ -80,7 +80,7 @@ function AnswerCard({ icon, question, answer, color, reason, href, testID }: Ans
     >
       <Card style={[styles.card, isCompact && styles.compactCard]}>
         <Row gap="xs">
-          <Icon name={icon} size={16} color="accent" />
+          <Icon name={icon} size={isCompact ? 13 : 16} color="accent" />
           <AppText variant={isCompact ? 'caption' : 'secondary'} style={styles.question}>
             {question}
           </AppText>
@@ -99,6 +99,6 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   half: { flex: 1 },
   card: { flexGrow: 1, gap: SPACING.xs },
-  compactCard: { paddingHorizontal: SPACING.md },
+  compactCard: { paddingLeft: SPACING.md, paddingRight: SPACING.sm },
   question: { flexShrink: 1 },
 });

@@ -22,7 +22,7 @@ export function GradeSheet({ title, snapshot, onClose }: GradeSheetProps) {
       <AppText color="secondaryText">
         {score === null
           ? `A grade needs pollen, air and weather. Without ${joinWords(listMissingParts(snapshot))} data, the day could look better than it is.`
-          : `Every day starts at 100 points. This one keeps ${score}.`}
+          : `This day keeps ${score} of its 100 points.`}
       </AppText>
       {score !== null && <GradeScale score={score} isStale={snapshot.stale} />}
       <Column gap="sm">

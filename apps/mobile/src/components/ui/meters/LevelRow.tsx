@@ -40,7 +40,7 @@ export function LevelRow({ label, upi, note, isStale, testID }: LevelRowProps) {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.xxs },
-  label: { flexGrow: 1, flexBasis: 90 },
-  bar: { flexGrow: 3, flexBasis: 40 },
-  value: { flexGrow: 1, flexBasis: 78, textAlign: 'right' },
+  label: { width: '30%', minWidth: 92 },
+  bar: { flex: 1 },
+  value: { minWidth: 78, textAlign: 'right' },
 });
