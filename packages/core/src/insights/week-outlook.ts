@@ -35,3 +35,11 @@ export function getLimitRelation(
   if (upi === limitUpi) return 'at';
   return upi > limitUpi ? 'above' : 'below';
 }
+
+export function listDaysByRelation(
+  days: readonly OutlookDay[],
+  limitUpi: number | null,
+  relation: LimitRelation,
+): OutlookDay[] {
+  return days.filter(({ upi }) => getLimitRelation(upi, limitUpi) === relation);
+}

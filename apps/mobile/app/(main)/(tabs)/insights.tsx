@@ -1,10 +1,5 @@
-import { Screen } from '../../../src/components/ui/screen/Screen';
-import { TabHeader } from '../../../src/components/ui/screen/TabHeader';
+import { InsightsScreen } from '../../../src/components/insights/InsightsScreen';
 
 export default function InsightsRoute() {
-  return (
-    <Screen>
-      <TabHeader title="Insights" />
-    </Screen>
-  );
+  return <InsightsScreen />;
 }
