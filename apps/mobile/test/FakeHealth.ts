@@ -14,7 +14,7 @@ export const HEALTH_MODES = [
   'unsupported',
   'failing',
 ] as const;
-type HealthMode = (typeof HEALTH_MODES)[number];
+export type HealthMode = (typeof HEALTH_MODES)[number];
 
 interface FakeHealthState {
   mode: HealthMode;

@@ -15,11 +15,11 @@ const SELECT_CHECK_IN_DAYS = `
   SELECT feeling, CASE WHEN snapshot_json IS NOT NULL THEN json_object(
     'estimated', snapshot_json -> 'estimated',
     'byType', snapshot_json -> 'byType',
-    'pollen', (
+    'pollen', json((
       SELECT json_group_array(json(pollen.value)) FROM json_each(snapshot_json, '$.pollen') AS pollen
       WHERE pollen.value ->> 'plant' IN (SELECT value FROM json_each(?))
         OR (pollen.value ->> 'upi' >= ? AND pollen.value ->> 'plant' IS NOT NULL)
-    )
+    ))
   ) END AS levels
   FROM check_ins LEFT JOIN snapshots USING (local_date)
   WHERE deleted_at IS NULL`;
