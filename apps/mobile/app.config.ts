@@ -69,6 +69,7 @@ const config: ExpoConfig = {
           'Catkin rounds your location to about 1 km and uses it only to get local pollen, air and weather.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
         motionUsagePermission: false,
       },
     ],
@@ -105,6 +106,7 @@ const config: ExpoConfig = {
     'expo-app-intents',
     './plugins/with-android-backup-rules.ts',
     './plugins/with-android-shortcuts.ts',
+    './plugins/without-background-fetch.ts',
   ],
 };
 

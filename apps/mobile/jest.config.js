@@ -14,6 +14,7 @@ function createProject(platform) {
     displayName: platform,
     resolver: 'react-native-reanimated/jest/resolver',
     testMatch: ['<rootDir>/src/**/*.test.ts?(x)', '<rootDir>/test/screens/**/*.test.tsx'],
+    testPathIgnorePatterns: [String.raw`\.${platform === 'ios' ? 'android' : 'ios'}\.test\.`],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   };

@@ -2,6 +2,7 @@
 import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { parseEnv } from 'node:util';
 
 import { z } from 'zod';
 
@@ -17,6 +18,7 @@ const platformFilesSchema = z.object({
 const metadataSchema = z.object({ fileMetadata: z.record(z.enum(PLATFORMS), platformFilesSchema) });
 const sourceMapSchema = z.object({ sources: z.array(z.string()).min(1) });
 
+const exampleSettings = await readFile('apps/mobile/.env.example', 'utf8');
 const outputDirectory = await mkdtemp(join(tmpdir(), 'catkin-bundles-'));
 
 async function readJson(path: string): Promise<unknown> {
@@ -52,7 +54,7 @@ try {
     projectDirectory: 'apps/mobile',
     outputDirectory,
     args: ['--source-maps', ...PLATFORMS.flatMap((platform) => ['--platform', platform])],
-    env: { EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? 'https://api.example.com' },
+    env: z.record(z.string(), z.string()).parse(parseEnv(exampleSettings)),
   });
   const { fileMetadata } = metadataSchema.parse(await readJson('metadata.json'));
   for (const platform of PLATFORMS) await checkPlatform(platform, fileMetadata[platform]);

@@ -73,7 +73,9 @@ test('the trend follows the selected allergens', () => {
 });
 
 test('conditions received before midnight are marked as from yesterday', () => {
-  expect(buildContent({ nowMs: TEST_NOW_MS + 15 * HOUR_MS }).updatedText).toBe('Yesterday 10:00 AM');
+  expect(buildContent({ nowMs: TEST_NOW_MS + 15 * HOUR_MS }).updatedText).toBe(
+    'Yesterday 10:00 AM',
+  );
 });
 
 test('no snapshot gives a grey placeholder', () => {

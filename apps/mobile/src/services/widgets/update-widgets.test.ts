@@ -28,7 +28,11 @@ test('the grade, the check-in and the answer turn over at local midnight', async
     cached: buildCachedConditions({ upi: FALLING_GRASS }),
   });
 
-  expect(readAt(MIDNIGHT_MS - 1)).toMatchObject({ weekday: 'Tuesday', letter: 'D', feeling: 'rough' });
+  expect(readAt(MIDNIGHT_MS - 1)).toMatchObject({
+    weekday: 'Tuesday',
+    letter: 'D',
+    feeling: 'rough',
+  });
   expect(readAt(MIDNIGHT_MS)).toMatchObject({
     weekday: 'Wednesday',
     letter: 'B',
@@ -44,7 +48,11 @@ test.each([
 ])('the turnover in %s after %s is at local midnight', async (timezone, today, tomorrow) => {
   const place = { ...AUSTIN, timezone };
   const nowMs = getInstantAt(today, '01:30', timezone);
-  const cached = buildCachedConditions({ place, receivedAtMs: nowMs + HOUR_MS, upi: FALLING_GRASS });
+  const cached = buildCachedConditions({
+    place,
+    receivedAtMs: nowMs + HOUR_MS,
+    upi: FALLING_GRASS,
+  });
   const { readAt } = await createUpdatedApp({ settings: { manualPlace: place }, cached, nowMs });
   const midnightMs = getInstantAt(tomorrow, '00:00', timezone);
 

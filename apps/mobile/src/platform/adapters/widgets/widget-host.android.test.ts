@@ -123,7 +123,9 @@ describe.each([SMALL_WIDGET, LARGE_WIDGET])('$widgetName', (widget) => {
   });
 
   test('shows the AQI beside the letter from 101', async () => {
-    const { draw } = await startHeadlessApp({ cached: buildCachedConditions({ aqi: 180, upi: {} }) });
+    const { draw } = await startHeadlessApp({
+      cached: buildCachedConditions({ aqi: 180, upi: {} }),
+    });
 
     await draw(widget);
 
