@@ -1,5 +1,6 @@
 import type { LocalDate } from '@catkin/core/dates';
 import { useState } from 'react';
+import { ScrollView } from 'react-native';
 
 import { useHistory } from '../../hooks/journal/use-history';
 import { useToday } from '../../hooks/use-time';
@@ -16,7 +17,13 @@ export function CheckInHistory() {
   const { result, monthOffset, setMonthOffset } = useHistory(today);
   const [sheetDate, setSheetDate] = useState<LocalDate | null>(null);
 
-  if (result.status === 'failed') return <JournalReadError onRetry={result.retry} />;
+  if (result.status === 'failed') {
+    return (
+      <ScrollView>
+        <JournalReadError onRetry={result.retry} />
+      </ScrollView>
+    );
+  }
   if (result.status === 'loading') {
     return (
       <>

@@ -4,6 +4,7 @@ import {
   type RoutineItem,
 } from '@catkin/core/journal';
 import { useState } from 'react';
+import { ScrollView } from 'react-native';
 
 import { readRoutineLog } from '../../db/journal/routine-log';
 import { usePagedQuery } from '../../hooks/journal/use-paged-query';
@@ -24,7 +25,13 @@ export function RoutineLog() {
   const result = usePagedQuery(readRoutineLog);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
 
-  if (result.status === 'failed') return <JournalReadError onRetry={result.retry} />;
+  if (result.status === 'failed') {
+    return (
+      <ScrollView>
+        <JournalReadError onRetry={result.retry} />
+      </ScrollView>
+    );
+  }
   if (result.status === 'loading') return <SkeletonCard rowCount={4} />;
 
   const { activeItems, itemsById, entries } = result.data;

@@ -5,7 +5,7 @@ import { formatDaySummary, formatJournalDate } from './journal-text';
 test.each([
   ['2027-04-13', 'Today'],
   ['2027-04-12', 'Yesterday'],
-  ['2027-04-11', 'Sunday, April 11'],
+  ['2027-04-11', 'Sun, Apr 11'],
   ['2026-04-11', 'Apr 11, 2026'],
 ])('formatJournalDate shows %s as "%s"', (localDate, expected) => {
   expect(formatJournalDate(localDate, '2027-04-13')).toBe(expected);

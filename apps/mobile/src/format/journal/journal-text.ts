@@ -3,7 +3,6 @@ import { addDays, formatLocalDate, type LocalDate } from '@catkin/core/dates';
 import type { CheckIn, RoutineEntry } from '@catkin/core/journal';
 import { findTopAllergen } from '@catkin/core/pollen';
 
-import { formatLongDate } from '../dates';
 import { ALLERGEN_LABELS } from '../labels';
 import { formatCount } from '../text';
 
@@ -15,12 +14,12 @@ export const SOURCE_LABELS: Record<Exclude<CheckIn['source'], 'app'>, string> = 
   voice: 'By voice',
 };
 
-/** "Today", "Yesterday", "Sunday, April 11", or "Apr 11, 2026" in another year. */
+/** "Today", "Yesterday", "Sun, Apr 11", or "Apr 11, 2026" in another year. */
 export function formatJournalDate(localDate: LocalDate, today: LocalDate): string {
   if (localDate === today) return 'Today';
   if (localDate === addDays(today, -1)) return 'Yesterday';
   const isThisYear = localDate.slice(0, 4) === today.slice(0, 4);
-  return isThisYear ? formatLongDate(localDate) : formatLocalDate(localDate, 'MMM D, YYYY');
+  return formatLocalDate(localDate, isThisYear ? 'ddd, MMM D' : 'MMM D, YYYY');
 }
 
 function formatRecordedPollen(snapshot: DailySnapshot): string {
