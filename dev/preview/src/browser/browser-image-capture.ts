@@ -1,5 +1,16 @@
 import type { ImageCapture } from '@catkin/mobile/src/platform/image-capture';
 
+function prepareClone(clonedDocument: Document, clonedElement: HTMLElement): void {
+  // The element's transformed ancestors would distort the image.
+  clonedDocument.body.replaceChildren(clonedElement);
+
+  // html2canvas draws a CSS background at 1x, so show the transparent <img> that follows it instead.
+  for (const image of clonedElement.querySelectorAll('img')) {
+    image.previousElementSibling?.remove();
+    image.style.opacity = '1';
+  }
+}
+
 /** Resolves to a data URI. */
 export function createBrowserImageCapture(): ImageCapture {
   return {
@@ -11,9 +22,7 @@ export function createBrowserImageCapture(): ImageCapture {
       const canvas = await html2canvas(element, {
         scale: size.width / element.offsetWidth,
         logging: false,
-        // Takes the copy out of its transformed ancestors, which would distort the image.
-        onclone: (clonedDocument, clonedElement) =>
-          clonedDocument.body.replaceChildren(clonedElement),
+        onclone: prepareClone,
       });
       return canvas.toDataURL('image/png');
     },

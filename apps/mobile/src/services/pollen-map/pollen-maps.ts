@@ -22,9 +22,12 @@ function listDueTypes(app: AppContext, trigger: RefreshTrigger): PollenType[] {
 }
 
 /** Resolves to whether the store received a map. */
-async function requestPollenMap(app: AppContext, type: PollenType): Promise<boolean> {
+async function requestPollenMap(
+  app: AppContext,
+  type: PollenType,
+  wasDeleted: () => boolean,
+): Promise<boolean> {
   const store = app.stores.pollenMap;
-  const wasDeleted = watchForDeletion(app);
   try {
     const { date, states } = await app.api.getPollenMap(type);
     if (wasDeleted()) return false;
@@ -49,7 +52,7 @@ async function updatePollenMaps(app: AppContext, trigger: RefreshTrigger): Promi
   }
 
   const results = await Promise.all(
-    listDueTypes(app, trigger).map((type) => requestPollenMap(app, type)),
+    listDueTypes(app, trigger).map((type) => requestPollenMap(app, type, wasDeleted)),
   );
   if (wasDeleted()) return;
   store.setState({ hasSettled: true });
