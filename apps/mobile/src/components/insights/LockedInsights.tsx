@@ -24,11 +24,13 @@ export function LockedInsights({ insights }: { insights: Insights }) {
       ) : (
         <ProgressCard insights={insights} />
       )}
-      <LockedPreview
-        benefit="Learn how much pollen is too much for you, and which kinds."
-        testID="insights-locked"
-      >
+      <LockedPreview benefit="Learn how much pollen is too much for you." testID="insights-locked">
         <LimitCard insights={EXAMPLE_INSIGHTS} />
+      </LockedPreview>
+      <LockedPreview
+        benefit="Find out which pollens go with your rough days."
+        testID="patterns-locked"
+      >
         <PatternsCard insights={EXAMPLE_INSIGHTS} />
       </LockedPreview>
       <LockedPreview

@@ -5,7 +5,6 @@ import { replaceHealthDays } from '../../db/insights/health-days';
 import type { HealthAvailability } from '../../platform/health-source';
 import { selectIsPremium } from '../../store/premium-store';
 import type { AppContext } from '../app-context';
-import { loadEntitlement } from '../billing/entitlement';
 import { getTimezone, watchForDeletion } from '../current-state';
 import { writeJournalIfChanged } from '../journal/write-journal';
 
@@ -39,10 +38,9 @@ export async function refreshHealthDays(app: AppContext): Promise<HealthReadStat
     await storeHealthDays(app, []);
     return 'skipped';
   }
-  const wasDeleted = watchForDeletion(app);
-  await loadEntitlement(app);
   if (!selectIsPremium(app.stores.premium.getState())) return 'skipped';
 
+  const wasDeleted = watchForDeletion(app);
   const availability = await app.health.getAvailability();
   const days = availability === 'available' ? await readHealthDays(app) : [];
   if (wasDeleted() || !isConnected(app)) return 'skipped';

@@ -20,7 +20,9 @@ import type { IconName } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/Row';
 
-const METRIC_ICONS: Record<HealthMetric, IconName> = {
+const MIN_WIDTH_WITH_ICON = 350;
+
+export const METRIC_ICONS: Record<HealthMetric, IconName> = {
   sleepMin: 'moon-outline',
   hrvMs: 'pulse-outline',
   restingHr: 'heart-outline',
@@ -37,12 +39,12 @@ interface HealthMetricRowProps {
 }
 
 export function HealthMetricRow({ metric, comparison }: HealthMetricRowProps) {
-  const isStacked = useIsStacked();
+  const isIconHidden = useIsStacked(MIN_WIDTH_WITH_ICON);
   const { value } = comparison;
   const deviation = getDeviation(comparison);
   return (
     <Row accessible gap="md">
-      {!isStacked && <IconTile name={METRIC_ICONS[metric]} />}
+      {!isIconHidden && <IconTile name={METRIC_ICONS[metric]} />}
       <Column isFlexible>
         <AppText variant="secondaryStrong">{HEALTH_METRIC_LABELS[metric]}</AppText>
         <Row isSpread canWrap gap="xs">
