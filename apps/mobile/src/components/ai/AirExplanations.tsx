@@ -12,7 +12,7 @@ import { ExplanationCard } from './ExplanationCard';
 const DAILY_LIMIT = DAILY_READING_LIMITS.decoder;
 
 /** Today's explanations, and the button that asks for another. */
-export function AirExplanations({ isStale }: { isStale: boolean }) {
+export function AirExplanations({ hasAirData }: { hasAirData: boolean }) {
   const { readings, request, sendRequest } = useReadings('decoder');
   const [latest, ...earlier] = readings ?? [];
   const remainingCount = readings && countRemainingReadings('decoder', readings.length);
@@ -23,7 +23,7 @@ export function AirExplanations({ isStale }: { isStale: boolean }) {
   return (
     <Column gap="md">
       {latest && <ExplanationList latest={latest} earlier={earlier} />}
-      {request.status === 'failed' && !isStale && (
+      {request.status === 'failed' && hasAirData && (
         <AiFailureBanner
           failure={request.failure}
           consequence="That try wasn't counted."
@@ -39,10 +39,10 @@ export function AirExplanations({ isStale }: { isStale: boolean }) {
         />
       )}
       <ExplainButton
-        caption={isStale ? 'Available once fresh data arrives' : counter}
+        caption={hasAirData ? counter : 'Available once fresh air data arrives'}
         onPress={sendRequest}
         isBusy={request.status === 'pending'}
-        isDisabled={isStale}
+        isDisabled={!hasAirData}
       />
     </Column>
   );

@@ -21,7 +21,7 @@ export function ExplainAirCard({ snapshot }: { snapshot: ConditionsSnapshot }) {
   if (!isPremium) {
     return (
       <LockedPreview
-        benefit={`Have the air explained in plain words, up to ${DAILY_READING_LIMITS.decoder} times a day.`}
+        benefit={`The air in plain words, ${DAILY_READING_LIMITS.decoder} times a day.`}
         testID="explain-air-locked"
       >
         <ExplanationCard text={EXAMPLE_TEXT} />
@@ -36,5 +36,5 @@ export function ExplainAirCard({ snapshot }: { snapshot: ConditionsSnapshot }) {
       />
     );
   }
-  return <AirExplanations isStale={snapshot.stale} />;
+  return <AirExplanations hasAirData={!snapshot.stale && snapshot.aqi.overall !== null} />;
 }

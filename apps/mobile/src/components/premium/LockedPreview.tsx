@@ -49,7 +49,7 @@ const useStyles = createStylesHook((colors) => ({
   tag: { zIndex: 1, alignSelf: 'center', flexDirection: 'row', marginBottom: -SPACING.md },
   dimmed: { gap: SPACING.md, opacity: 0.5 },
   offer: {
-    marginTop: -SPACING.md,
+    marginTop: -SPACING.xs,
     marginHorizontal: SPACING.md,
     boxShadow: `0 4px 16px ${colors.shadow}`,
   },

@@ -12,7 +12,7 @@ export function formatStormSurge(surge: StormSurge, isEstimated: boolean): strin
   const verb = isEstimated ? 'is probably' : 'is';
   return [
     formatStormChance(surge),
-    `${ALLERGEN_LABELS[allergen]} pollen ${verb} ${getUpiLabel(upi).toLowerCase()}, and storms can break it into finer pieces that are easier to breathe in.`,
-    'Stay inside with the windows shut as one passes, if you can.',
+    `${ALLERGEN_LABELS[allergen]} pollen ${verb} ${getUpiLabel(upi).toLowerCase()}, and storms can make it easier to breathe in.`,
+    'Stay in with the windows shut as one passes.',
   ].join(' ');
 }

@@ -4,13 +4,15 @@ import { ALLERGEN_LABELS } from '../labels';
 import { formatAllergens } from '../snapshot-text';
 import { capitalize } from '../text';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** A label, a value and its unit. */
 type Measurement = [string, number | null, string?];
 
 /** Values stay in the units in which they are sent. */
 function formatMeasurements(measurements: Measurement[]): string {
   const texts = measurements.flatMap(([label, value, unit = '']) =>
-    value === null ? [] : [`${label} ${value}${unit.replace(' ', '\u00A0')}`],
+    value === null ? [] : [`${label}${NO_BREAK_SPACE}${value}${unit.replace(' ', NO_BREAK_SPACE)}`],
   );
   return texts.length > 0 ? capitalize(texts.join(', ')) : 'No data';
 }
