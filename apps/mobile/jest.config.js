@@ -6,6 +6,8 @@ const TRANSFORMED_PACKAGES = [
   '@gorhom',
   '@shopify/flash-list',
   'standard-navigation',
+  'fast-check',
+  'pure-rand',
 ];
 
 function createProject(platform) {

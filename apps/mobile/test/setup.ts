@@ -6,5 +6,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
 // The real sheet lays itself out on the UI thread, which jest does not have.
 jest.mock('@gorhom/bottom-sheet', () => require('./bottom-sheet-mock'));

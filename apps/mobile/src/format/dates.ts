@@ -26,7 +26,10 @@ function splitTwelveHourTime(localTime: LocalTime) {
 }
 
 /** "8:12 AM" or "08:12". */
-export function formatTime(localTime: LocalTime, { uses24HourClock }: FormatPreferences): string {
+export function formatTime(
+  localTime: LocalTime,
+  { uses24HourClock }: Pick<FormatPreferences, 'uses24HourClock'>,
+): string {
   if (uses24HourClock) return localTime;
   const { digits, period } = splitTwelveHourTime(localTime);
   return `${digits} ${period}`;

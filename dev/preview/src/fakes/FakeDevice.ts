@@ -5,10 +5,12 @@ export function createFakeDevice() {
   const state = createStore(() => ({
     fontScale: 1,
     hapticCount: 0,
+    canOpenUrls: true,
     openedUrls: [] as string[],
   }));
 
   function openUrl(url: string): Promise<void> {
+    if (!state.getState().canOpenUrls) return Promise.reject(new Error(`no app opens ${url}`));
     state.setState(({ openedUrls }) => ({ openedUrls: [...openedUrls, url] }));
     return Promise.resolve();
   }

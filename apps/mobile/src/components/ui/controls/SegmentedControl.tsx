@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { RADII, SPACING } from '../../../constants/layout';
+import { useIsStacked } from '../../../hooks/use-layout';
 import { createStylesHook } from '../../../hooks/use-theme';
 import { AppText } from '../AppText';
 import { Touchable } from './Touchable';
@@ -14,6 +15,9 @@ interface SegmentedControlProps<Value extends string> {
   testID: string;
 }
 
+/** The share of the screen's width below which segments size to their labels and wrap. */
+const MIN_EQUAL_SEGMENT_WIDTH = 120;
+
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -22,6 +26,7 @@ export function SegmentedControl<Value extends string>({
   testID,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const hasEqualWidths = !useIsStacked(options.length * MIN_EQUAL_SEGMENT_WIDTH);
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -33,7 +38,11 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              hasEqualWidths && styles.equalSegment,
+              isSelected && styles.selected,
+            ]}
             testID={`${testID}-${option.value}`}
           >
             <AppText variant="bodyStrong" color={isSelected ? 'text' : 'secondaryText'} isCentered>
@@ -60,5 +69,6 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADII.control - SPACING.xxs,
   },
+  equalSegment: { flexBasis: 0 },
   selected: { backgroundColor: colors.card, boxShadow: `0 0 0 1px ${colors.border}` },
 }));

@@ -79,7 +79,8 @@ export function Sheet({
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={requestClose}
     >
-      <GestureHandlerRootView style={styles.root}>
+      {/* Takes the initial focus, since focusing a control that is still off screen scrolls to it. */}
+      <GestureHandlerRootView tabIndex={-1} style={styles.root}>
         <BottomSheet
           ref={sheetRef}
           accessible={false}
@@ -126,7 +127,7 @@ function SheetGrip() {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  root: { flex: 1 },
+  root: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   backdrop: { backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: RADII.hero,
