@@ -7,16 +7,15 @@ import { PROJECT_DIRECTORY } from '../example-environment';
 import { listAndroidProjectDirectories, runAutolinking } from './autolinking';
 import { COMMAND_TIMEOUT_MS, listMatches } from './run-expo';
 
-const MODULES_DIRECTORY = join(PROJECT_DIRECTORY, 'modules');
-const MODULE_NAMES = readdirSync(MODULES_DIRECTORY);
+const MODULE_NAMES = readdirSync(join(PROJECT_DIRECTORY, 'modules'));
 
-function readSources(moduleName: string, pattern: string): string {
-  const paths = globSync(join(MODULES_DIRECTORY, moduleName, pattern));
+function readSources(pattern: string): string {
+  const paths = globSync(join(PROJECT_DIRECTORY, pattern));
   return paths.map((path) => readFileSync(path, 'utf8')).join('\n');
 }
 
 function readModuleConfig(moduleName: string) {
-  return JSON.parse(readSources(moduleName, 'expo-module.config.json'));
+  return JSON.parse(readSources(`modules/${moduleName}/expo-module.config.json`));
 }
 
 describe('autolinking', { timeout: COMMAND_TIMEOUT_MS }, () => {
@@ -44,8 +43,8 @@ describe('autolinking', { timeout: COMMAND_TIMEOUT_MS }, () => {
 });
 
 describe.each(MODULE_NAMES)('the local module %s', (moduleName) => {
-  const swift = readSources(moduleName, 'ios/**/*.swift');
-  const kotlin = readSources(moduleName, 'android/src/**/*.kt');
+  const swift = readSources(`modules/${moduleName}/ios/**/*.swift`);
+  const kotlin = readSources(`modules/${moduleName}/android/src/**/*.kt`);
 
   test('lists exactly the module classes that its sources declare', () => {
     const { apple, android } = readModuleConfig(moduleName);
@@ -55,13 +54,13 @@ describe.each(MODULE_NAMES)('the local module %s', (moduleName) => {
     expect(apple?.modules ?? []).toEqual(listMatches(swift, /class (\w+): Module\b/g));
     expect(android?.modules ?? []).toEqual(kotlinClasses.map((name) => `${packageName}.${name}`));
   });
+});
 
-  test('registers the names that its TypeScript requires', () => {
-    const typeScript = readSources(moduleName, '**/*.ts');
-    const requiredNames = listMatches(typeScript, /requireNativeModule<\w+>\('(\w+)'\)/g);
+test('the native module names equal those that the TypeScript requires', () => {
+  const nativeSources = readSources('modules/**/*.{swift,kt}');
+  const typeScript = readSources('{modules,src/platform}/**/*.ts');
 
-    expect(new Set(requiredNames)).toEqual(
-      new Set(listMatches(swift + kotlin, /\bName\("(\w+)"\)/g)),
-    );
-  });
+  const requiredNames = listMatches(typeScript, /requireNativeModule<\w+>\('(\w+)'\)/g);
+
+  expect(new Set(requiredNames)).toEqual(new Set(listMatches(nativeSources, /\bName\("(\w+)"\)/g)));
 });

@@ -4,6 +4,7 @@ import { Column } from '@catkin/mobile/src/components/ui/Column';
 import { Touchable } from '@catkin/mobile/src/components/ui/controls/Touchable';
 import { Row } from '@catkin/mobile/src/components/ui/Row';
 import { RADII, SPACING } from '@catkin/mobile/src/constants/layout';
+import { useIsCompact } from '@catkin/mobile/src/hooks/use-layout';
 import { StyleSheet, View } from 'react-native';
 
 import { PreviewLevelBar, PreviewText, WIDGET_FRAME, type PreviewProps } from './preview-parts';
@@ -12,11 +13,12 @@ type LargePreviewProps = PreviewProps & { onTap: (feeling: Feeling) => void };
 
 function CheckInButtons({ content, scheme, onTap }: LargePreviewProps) {
   const colors = content.colors[scheme];
+  const isCompact = useIsCompact();
   const prompt = content.feeling ? 'Checked in today' : 'How do you feel?';
   return (
     <Column gap="sm">
       <PreviewText text={prompt} variant="bodyStrong" color={colors.text} />
-      <Row canWrap>
+      <Row>
         {content.checkInOptions.map(({ feeling, label }) => {
           const isSelected = feeling === content.feeling;
           const borderColor = isSelected ? colors[feeling] : colors.card;
@@ -28,7 +30,7 @@ function CheckInButtons({ content, scheme, onTap }: LargePreviewProps) {
               style={[styles.button, { backgroundColor: colors.card, borderColor }]}
               testID={`dev-widget-${feeling}`}
             >
-              <FeelingIcon feeling={feeling} size={20} />
+              {!isCompact && <FeelingIcon feeling={feeling} size={20} />}
               <PreviewText
                 text={label}
                 variant="bodyStrong"
