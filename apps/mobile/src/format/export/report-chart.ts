@@ -85,7 +85,7 @@ export function renderTimelineSection(days: ReportDay[]): Html {
   );
   const caption = isDaily
     ? 'Bars show the highest of the selected allergens on each logged day. Marks show the check-in.'
-    : `Each bar averages the logged days among ${daysPerBucket}. A taller mark means more days with that feeling.`;
+    : `Each bar is the average of the logged days in a ${daysPerBucket}-day span. A taller mark means more days with that feeling.`;
 
   return html`<section>
     <h2>Feeling against pollen</h2>

@@ -14,11 +14,11 @@ import { formatDose, formatSymptoms } from './report-text';
 /** The last column takes the remaining width. */
 const COLUMNS = [
   { title: 'Date', width: '11%' },
-  { title: 'Feeling', width: '9%' },
-  { title: 'Pollen, 0 to 5', width: '21%' },
-  { title: 'AQI', width: '5.5%' },
-  { title: 'Humidity, wind', width: '13%' },
-  { title: 'Grade', width: '6.5%' },
+  { title: 'Feeling', width: '8%' },
+  { title: 'Pollen, 0 to 5', width: '19.5%' },
+  { title: 'AQI', width: '4.5%' },
+  { title: 'Humidity, wind', width: '11%' },
+  { title: 'Grade', width: '6%' },
   { title: 'Symptoms, routine and note', width: 'auto' },
 ];
 

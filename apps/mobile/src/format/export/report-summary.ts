@@ -83,7 +83,7 @@ export function renderSymptomsSection(days: ReportDay[]): Html {
       formatDayShare(dayCount, total),
     ),
   );
-  return renderTableSection('Symptoms', 'Optional, so a day can have unmarked ones.', 'bars', rows);
+  return renderTableSection('Symptoms', 'Marking them at a check-in is optional.', 'bars', rows);
 }
 
 export function renderRoutineSection(days: ReportDay[]): Html {
@@ -94,6 +94,6 @@ export function renderRoutineSection(days: ReportDay[]): Html {
         <td>${formatRoutineTotal(total, days.length)}</td>
       </tr>`,
   );
-  const caption = rows.length > 0 ? 'As logged.' : 'Nothing was logged in this period.';
+  const caption = rows.length > 0 ? 'Days on which each item was logged, and total doses.' : 'Nothing was logged in this period.';
   return renderTableSection('Routine', caption, 'rows totals', rows);
 }
