@@ -6,6 +6,7 @@ import type { AppContext } from '../app-context';
 import { clearEntitlement } from '../billing/entitlement';
 import { clearPollenMaps } from '../pollen-map/pollen-maps';
 import { hideSnackbar } from '../snackbar';
+import { clearWidgets } from '../widgets/clear-widgets';
 
 /** Resetting `onboarded` returns the app to onboarding. */
 function clearSettings({ queues, stores, keyValueStorage }: AppContext): Promise<void> {
@@ -40,6 +41,7 @@ export async function deleteAllData(app: AppContext): Promise<void> {
     clearAlerts(app),
     clearEntitlement(app),
     clearPollenMaps(app),
+    clearWidgets(app),
   ]);
 
   const errors = [...sourceResults, ...otherResults]
