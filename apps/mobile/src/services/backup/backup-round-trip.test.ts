@@ -8,7 +8,7 @@ import {
   SYMPTOMS,
 } from '@catkin/core/journal';
 import { AUSTIN, buildCachedConditions } from '@catkin/core/testing';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createBackupText, restoreBackupText } from '../../../test/backup-steps';
 import { createTestApp } from '../../../test/create-test-app';
