@@ -33,7 +33,7 @@ export function formatBackupFault(fault: BackupFault): string {
     case 'newerVersion':
       return 'This backup comes from a newer version of Catkin. Update the app, then try again.';
     case 'invalid':
-      return `This backup is damaged: ${formatPath(fault.path)} is missing or not valid.`;
+      return `This backup is damaged: ${formatPath(fault.path)} is missing or not valid. Choose a copy that was not edited.`;
   }
 }
 
