@@ -6,6 +6,7 @@ import { ExportButton } from '../../src/components/export/ExportButton';
 import { createTestApp } from '../create-test-app';
 import { readFormat1Sample } from '../format-1/read-sample';
 import { renderComponent, renderRoute } from '../render-app';
+import { silenceWarnings } from '../silence-warnings';
 
 async function pressControls(...testIds: string[]) {
   for (const testId of testIds) await fireEvent.press(await screen.findByTestId(testId));
@@ -18,8 +19,7 @@ async function renderDataGroup(pickedText: string | null = null) {
   return testApp;
 }
 
-beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => undefined));
-afterEach(() => jest.restoreAllMocks());
+beforeAll(silenceWarnings);
 
 test('the export sheet shares the chosen period and format, then closes', async () => {
   const { app, fakes } = await createTestApp();
