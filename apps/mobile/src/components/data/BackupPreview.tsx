@@ -41,7 +41,7 @@ export function BackupPreview({ backup, onRestored, onCancel }: BackupPreviewPro
         />
         <SwitchRow
           icon="options-outline"
-          title="Restore settings too"
+          title="Include settings"
           hint="Allergens, alerts and display"
           value={includesSettings}
           onChange={setIncludesSettings}

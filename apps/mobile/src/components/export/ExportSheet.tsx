@@ -83,7 +83,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
           testID="export-format"
         />
       </Column>
-      <ListGroup footer="The file includes your notes, symptoms, routine and city.">
+      <ListGroup footer="Includes your notes, symptoms, routine and city.">
         <ListRow
           icon="calendar-outline"
           title={formatExportRange(range)}
