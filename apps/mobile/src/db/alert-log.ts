@@ -4,7 +4,7 @@ import { ALERT_TYPES } from '@catkin/core/settings';
 import { z } from 'zod';
 
 import type { SqliteConnection } from '../platform/storage';
-import { selectRows } from './journal/rows';
+import { selectRows, upsertRows } from './journal/rows';
 
 const entrySchema = z
   .object({ type: z.enum(ALERT_TYPES), local_date: z.iso.date(), scheduled_at: z.iso.datetime() })
@@ -18,17 +18,15 @@ export function listAlertLogEntries(sql: SqliteConnection): Promise<AlertLogEntr
   return selectRows(sql, entrySchema, 'SELECT * FROM alert_log');
 }
 
-/** Writes nothing when the entry is unchanged, which is the usual case. */
-export function upsertAlertLogEntry(
+export function upsertAlertLogEntries(
   sql: SqliteConnection,
-  { type, localDate, atMs }: AlertLogEntry,
+  entries: AlertLogEntry[],
 ): Promise<void> {
-  return sql.run(
-    `INSERT INTO alert_log (type, local_date, scheduled_at) VALUES (?, ?, ?)
-     ON CONFLICT (type, local_date) DO UPDATE SET scheduled_at = excluded.scheduled_at
-     WHERE scheduled_at <> excluded.scheduled_at`,
-    [type, localDate, toTimestamp(atMs)],
-  );
+  return upsertRows(sql, 'alert_log', entries, ({ type, localDate, atMs }) => ({
+    type,
+    local_date: localDate,
+    scheduled_at: toTimestamp(atMs),
+  }));
 }
 
 export function deleteAlertLogEntry(

@@ -5,9 +5,11 @@ export interface AlertLogEntry extends AlertKey {
   atMs: number;
 }
 
-interface AlertChanges {
+export interface AlertChanges {
   /** Includes alerts that are already pending, whose time or text can have changed. */
   toSchedule: PlannedAlert[];
+  /** Those of `toSchedule` that the log lacks or has at another time. */
+  toLog: AlertLogEntry[];
   toCancel: AlertLogEntry[];
 }
 
@@ -18,9 +20,12 @@ export function computeAlertChanges(
   nowMs: number,
 ): AlertChanges {
   const plannedIds = new Set(planned.map(getAlertId));
-  const sentIds = new Set(log.filter(({ atMs }) => atMs <= nowMs).map(getAlertId));
+  const loggedAtMsById = new Map(log.map((entry) => [getAlertId(entry), entry.atMs]));
+  const getLoggedAtMs = (key: AlertKey) => loggedAtMsById.get(getAlertId(key)) ?? Infinity;
+  const toSchedule = planned.filter((alert) => getLoggedAtMs(alert) > nowMs);
   return {
-    toSchedule: planned.filter((alert) => !sentIds.has(getAlertId(alert))),
+    toSchedule,
+    toLog: toSchedule.filter((alert) => getLoggedAtMs(alert) !== alert.atMs),
     toCancel: log.filter((entry) => entry.atMs > nowMs && !plannedIds.has(getAlertId(entry))),
   };
 }

@@ -2,6 +2,7 @@ import {
   computeAlertChanges,
   getWeekEndingOn,
   planAlerts,
+  type AlertChanges,
   type PlannedAlert,
 } from '@catkin/core/alerts';
 import { ALERT_TYPES } from '@catkin/core/settings';
@@ -10,22 +11,20 @@ import {
   deleteAlertLogBefore,
   deleteAlertLogEntry,
   listAlertLogEntries,
-  upsertAlertLogEntry,
+  upsertAlertLogEntries,
 } from '../../db/alert-log';
 import { listCheckIns } from '../../db/journal/check-ins';
 import { listSnapshots } from '../../db/journal/snapshots';
 import { formatAlertText } from '../../format/alerts/alert-text';
-import type { SqliteConnection } from '../../platform/storage';
 import type { AppContext } from '../app-context';
 import {
   getActiveConditions,
   getFormatPreferences,
   getLocation,
+  getTimezone,
   getToday,
   watchForDeletion,
 } from '../current-state';
-
-type AlertWrite = (sql: SqliteConnection) => Promise<void>;
 
 /** Needs no log, so it also works with an unreadable journal and on alerts that Android delays. */
 async function cancelDisabledTypes(app: AppContext): Promise<void> {
@@ -34,43 +33,42 @@ async function cancelDisabledTypes(app: AppContext): Promise<void> {
   await Promise.all(disabledTypes.map((type) => app.alerts.cancel(type)));
 }
 
-/** Each write pairs one log row with one system call, so a failed call rolls its row back. */
-async function listAlertWrites(app: AppContext, isPermitted: boolean): Promise<AlertWrite[]> {
+async function readAlertChanges(app: AppContext, isPermitted: boolean): Promise<AlertChanges> {
   const week = getWeekEndingOn(getToday(app));
   const [log, checkIns, snapshots] = await app.database.read((sql) =>
     Promise.all([listAlertLogEntries(sql), listCheckIns(sql, week), listSnapshots(sql, week)]),
   );
-
-  const location = getLocation(app);
-  if (!location) return [];
   const nowMs = app.clock.getNowMs();
   const planned = planAlerts({
     settings: app.stores.settings.getState(),
     cached: getActiveConditions(app),
-    timezone: location.timezone,
+    timezone: getTimezone(app),
     nowMs,
     checkInDates: checkIns.map(({ localDate }) => localDate),
     snapshots,
   });
-  const { toSchedule, toCancel } = computeAlertChanges(isPermitted ? planned : [], log, nowMs);
+  return computeAlertChanges(isPermitted ? planned : [], log, nowMs);
+}
 
-  const preferences = getFormatPreferences(app);
-  const scheduleAlert = (alert: PlannedAlert) =>
-    app.alerts.schedule(alert.type, new Date(alert.atMs), {
-      localDate: alert.localDate,
-      ...formatAlertText(alert, location.label, preferences),
-    });
-  return [
-    ...toCancel.map((entry): AlertWrite => async (sql) => {
-      await deleteAlertLogEntry(sql, entry);
-      await app.alerts.cancel(entry.type, entry.localDate);
-    }),
-    ...toSchedule.map((alert): AlertWrite => async (sql) => {
-      await upsertAlertLogEntry(sql, alert);
-      await scheduleAlert(alert);
-    }),
-    (sql) => deleteAlertLogBefore(sql, week.startDate),
-  ];
+async function updateAlertLog(app: AppContext, { toLog, toCancel }: AlertChanges): Promise<void> {
+  if (toLog.length === 0 && toCancel.length === 0) return;
+  await app.database.write(async (sql) => {
+    for (const entry of toCancel) await deleteAlertLogEntry(sql, entry);
+    await upsertAlertLogEntries(sql, toLog);
+    await deleteAlertLogBefore(sql, getWeekEndingOn(getToday(app)).startDate);
+  });
+}
+
+/** A refused alert leaves the log, so that it does not count as sent. */
+async function scheduleAlert(app: AppContext, alert: PlannedAlert, place: string): Promise<void> {
+  const { type, localDate, atMs } = alert;
+  const text = formatAlertText(alert, place, getFormatPreferences(app));
+  try {
+    await app.alerts.schedule(type, new Date(atMs), { localDate, ...text });
+  } catch (error) {
+    await app.database.write((sql) => deleteAlertLogEntry(sql, alert));
+    throw error;
+  }
 }
 
 /**
@@ -85,9 +83,15 @@ export function reconcileScheduledAlerts(app: AppContext): Promise<void> {
     await cancelDisabledTypes(app);
     if (!app.stores.settings.getState().onboarded) return;
 
-    for (const write of await listAlertWrites(app, permission === 'granted')) {
-      if (wasDeleted()) return;
-      await app.database.write(write);
-    }
+    const changes = await readAlertChanges(app, permission === 'granted');
+    await Promise.all(
+      changes.toCancel.map(({ type, localDate }) => app.alerts.cancel(type, localDate)),
+    );
+
+    const location = getLocation(app);
+    if (!location || wasDeleted()) return;
+    // The log is written first, so that an interrupted run cannot deliver an alert twice.
+    await updateAlertLog(app, changes);
+    await Promise.all(changes.toSchedule.map((alert) => scheduleAlert(app, alert, location.label)));
   });
 }
