@@ -36,7 +36,7 @@ export const FORECAST_STATES: ScreenStates = {
     'outlook-day-2027-04-13',
   ),
   'forecast-stale': openState({ path: '/forecast', ...STALE }, 'map-user-state'),
-  'forecast-not-covered': openState({ path: '/forecast', city: 'reykjavik' }, 'outlook'),
+  'forecast-not-covered': openState({ path: '/forecast', city: 'reykjavik' }, 'map-list-open'),
   'forecast-offline': openState({ path: '/forecast', ...OFFLINE }, 'map-user-state'),
   'forecast-map-list': openState({ path: '/forecast' }, 'map-list', 'map-list-open'),
   'share-sheet': openState({}, 'share-sheet', 'share-open'),

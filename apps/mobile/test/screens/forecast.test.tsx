@@ -1,17 +1,10 @@
 import type { CachedConditions } from '@catkin/core/conditions';
 import { HOUR_MS } from '@catkin/core/dates';
-import {
-  AUSTIN,
-  buildCachedConditions,
-  buildForecastDay,
-  buildTestSnapshot,
-  TEST_NOW_MS,
-} from '@catkin/core/testing';
+import { AUSTIN, buildCachedConditions, buildForecastDay, TEST_NOW_MS } from '@catkin/core/testing';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { ShareButton } from '../../src/components/share/ShareButton';
 import { createTestApp } from '../create-test-app';
-import { renderComponent, renderRoute } from '../render-app';
+import { renderRoute } from '../render-app';
 
 const FIVE_DAYS = [3, 2, 2, 4, 5].map((grass) => ({ grass }));
 
@@ -123,7 +116,7 @@ describe('the map', () => {
 describe('the share sheet', () => {
   async function renderShareSheet() {
     const { app, fakes } = await createTestApp();
-    await renderComponent(app, <ShareButton snapshot={buildTestSnapshot()} />);
+    await renderRoute(app, '/');
     await fireEvent.press(screen.getByTestId('share-open'));
     return fakes;
   }

@@ -17,10 +17,12 @@ interface MapKeyProps {
 
 /** The color of one map value, and its name. */
 export function MapKey({ value, kind, variant = 'caption' }: MapKeyProps) {
-  const backgroundColor = getMapColor(value, kind, useColors());
+  const colors = useColors();
+  const backgroundColor = getMapColor(value, kind, colors);
+  const outline = value === null && { borderWidth: 1, borderColor: colors.tones.none.fill };
   return (
     <Row style={styles.shrinkable}>
-      <View style={[styles.swatch, { backgroundColor }]} />
+      <View style={[styles.swatch, { backgroundColor }, outline]} />
       <AppText variant={variant} style={styles.shrinkable}>
         {formatMapValue(value)}
       </AppText>

@@ -24,16 +24,19 @@ export function UsMap({ layer, markedState, label }: UsMapProps) {
   return (
     <View accessible role="img" aria-label={label} style={styles.map} testID="us-map">
       <Svg width="100%" height="100%" viewBox={`0 0 ${usStates.width} ${usStates.height}`}>
-        {usStates.states.map(({ code, path }) => (
-          <Path
-            key={code}
-            d={path}
-            fill={layer ? getMapColor(getMapValue(layer, code), layer.kind, colors) : colors.track}
-            stroke={colors.card}
-            strokeWidth={BORDER_WIDTH}
-            strokeLinejoin="round"
-          />
-        ))}
+        {usStates.states.map(({ code, path }) => {
+          const value = layer && getMapValue(layer, code);
+          return (
+            <Path
+              key={code}
+              d={path}
+              fill={layer ? getMapColor(value, layer.kind, colors) : colors.track}
+              stroke={layer && value === null ? colors.tones.none.fill : colors.card}
+              strokeWidth={BORDER_WIDTH}
+              strokeLinejoin="round"
+            />
+          );
+        })}
         {markedState && (
           <Circle
             cx={markedState.centerX}
