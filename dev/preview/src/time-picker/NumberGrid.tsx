@@ -25,7 +25,7 @@ export function NumberGrid({
 }: NumberGridProps) {
   const styles = useStyles();
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <AppText variant="label">{title}</AppText>
       <View role="radiogroup" aria-label={title} style={styles.grid}>
         {values.map((value) => {

@@ -52,7 +52,7 @@ export function TimeDialog({
               {accessibilityLabel}
             </AppText>
             <AppText variant="title" role="heading" isCentered>
-              {formatTime(time, { uses24HourClock, usesUsUnits: false })}
+              {formatTime(time, { uses24HourClock })}
             </AppText>
           </Column>
           {!uses24HourClock && (

@@ -17,7 +17,7 @@ export function AlertPermissionBanner() {
       icon="notifications-off-outline"
       tone="moderate"
       title="Notifications are off"
-      text="Allow them for Catkin to get your alerts."
+      text="Your alerts can't reach you."
       action={action}
       testID="alert-permission-banner"
     />

@@ -27,7 +27,7 @@ export function AlertSwitchRow({ type }: { type: AlertType }) {
   const preferences = useFormatPreferences();
   const hints: Record<AlertType, string> = {
     briefing: `Your grade at ${formatHour(morningTime, preferences)}`,
-    pollen: `Your pollen reaches ${MIN_ALERT_UPI} of 5`,
+    pollen: `Yours reaches ${MIN_ALERT_UPI} of 5`,
     air: `The AQI reaches ${MIN_UNHEALTHY_AQI}`,
     pressure: 'A sharp fall in 12 hours',
     storm: 'An hour ahead of time',

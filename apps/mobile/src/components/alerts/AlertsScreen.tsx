@@ -51,7 +51,7 @@ export function AlertsScreen() {
       <StackHeader title="Alerts" subtitle="Each comes at most once a day" />
       <AlertPermissionBanner />
       <TimingGroup />
-      <AlertSwitches title="Tell me about" />
+      <AlertSwitches title="Notifications" />
       <ListGroup title="Extras">
         <AlertSwitchRow type="reminder" />
         <SwitchRow

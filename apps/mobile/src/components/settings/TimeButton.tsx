@@ -17,7 +17,7 @@ export function TimeButton({
   onPress,
 }: TimeButtonProps) {
   const styles = useStyles();
-  const time = formatTime(value, { uses24HourClock, usesUsUnits: false });
+  const time = formatTime(value, { uses24HourClock });
   return (
     <Touchable
       aria-label={`${accessibilityLabel}, ${time}`}

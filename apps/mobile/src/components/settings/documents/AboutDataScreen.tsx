@@ -38,7 +38,7 @@ If pollen, air or weather is missing, there is no grade. A missing value never c
 - **Weather** comes from Open-Meteo. Outside the contiguous US, the thunderstorm chance is inferred
   from the forecast's weather type.
 
-Catkin looks for new data at most every 30 minutes. After 24 hours, a reading turns grey and raises
+Catkin looks for new data at most every 30 minutes. After 24 hours, a reading turns gray and raises
 no alerts.`,
   },
   {
@@ -46,7 +46,7 @@ no alerts.`,
     title: 'What is estimated',
     markdown: `
 - **Later days.** Past the end of the pollen forecast, usually days 6 and 7, Catkin averages the
-  last three days. These days are labelled, and never become the best day or raise an alert.
+  last three days. These days are labeled, and never become the best day or raise an alert.
 - **Plants without data.** If your plant isn't reported where you are, the level of its type (tree
   or weed) stands in.
 - **Smoke.** It is judged from PM2.5 alone, and can't identify a fire.

@@ -29,7 +29,7 @@ only while it is open, and you can pick a city instead.`,
     icon: 'sparkles-outline',
     title: 'AI readings',
     markdown: `
-AI is off until you agree, and its text is always labelled. With it on, a short summary goes to the
+AI is off until you agree, and its text is always labeled. With it on, a short summary goes to the
 AI provider, who may keep it:
 
 - Your allergens, the grade, and the pollen, air and weather numbers.
