@@ -23,7 +23,7 @@ test('an entry shows its conditions, grade, symptoms, source and note', async ()
   await renderRoute(app, '/journal');
 
   expect(await screen.findByTestId('history-entry-2027-04-13')).toHaveAccessibleName(
-    'Rough · Today. Grade D. Grass 4 · AQI 40. Eyes. By voice. Windy',
+    'Grade D. Rough · Today. Grass 4 · AQI 40. Windy. Eyes. By voice',
   );
 });
 

@@ -24,7 +24,8 @@ export function CalendarDay({ localDate, today, feeling, onPress }: CalendarDayP
   const tone = feeling && FEELING_TONES[feeling];
   const isToday = localDate === today;
   const label = [
-    isToday ? 'Today' : formatLongDate(localDate),
+    ...(isToday ? ['Today'] : []),
+    formatLongDate(localDate),
     feeling ? FEELING_LABELS[feeling] : 'no check-in',
   ].join(', ');
 

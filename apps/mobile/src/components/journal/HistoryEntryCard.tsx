@@ -36,13 +36,14 @@ export function HistoryEntryCard({ entry, today, onPress }: HistoryEntryCardProp
   const grade = entry.snapshot?.grade;
   const symptomLabels = symptoms.map((symptom) => SYMPTOM_LABELS[symptom]);
   const sourceLabel = source === 'app' ? null : SOURCE_LABELS[source];
+  // WCAG 2.5.3: the label contains the visible text in tree order, so the grade is the first child.
   const spokenParts = [
-    title,
     grade && `Grade ${grade}`,
+    title,
     summary,
+    note,
     ...symptomLabels,
     sourceLabel,
-    note,
   ];
 
   return (
@@ -53,20 +54,20 @@ export function HistoryEntryCard({ entry, today, onPress }: HistoryEntryCardProp
       testID={`history-entry-${localDate}`}
     >
       <Card>
-        <Row gap="md">
-          {!isStacked && (
-            <View style={[styles.face, { backgroundColor }]}>
-              <FeelingIcon feeling={feeling} size={26} />
-            </View>
+        <Row gap="md" style={styles.header}>
+          {grade && (
+            <AppText variant="heading" color={getGradeTone(grade)}>
+              {grade}
+            </AppText>
           )}
           <Column isFlexible>
             <AppText variant="bodyStrong">{title}</AppText>
             <AppText variant="secondary">{summary}</AppText>
           </Column>
-          {grade && (
-            <AppText variant="heading" color={getGradeTone(grade)}>
-              {grade}
-            </AppText>
+          {!isStacked && (
+            <View style={[styles.face, { backgroundColor }]}>
+              <FeelingIcon feeling={feeling} size={26} />
+            </View>
           )}
         </Row>
         {note ? <AppText>{note}</AppText> : null}
@@ -86,6 +87,7 @@ export function HistoryEntryCard({ entry, today, onPress }: HistoryEntryCardProp
 }
 
 const styles = StyleSheet.create({
+  header: { flexDirection: 'row-reverse' },
   face: {
     alignItems: 'center',
     justifyContent: 'center',
