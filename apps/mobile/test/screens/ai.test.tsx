@@ -17,11 +17,6 @@ import { createAiApp } from '../create-ai-app';
 import { createTestApp } from '../create-test-app';
 import { renderComponent } from '../render-app';
 
-// Opening a sheet loads the gesture handler, which binds to the UI runtime that jest lacks.
-jest.mock('react-native-worklets', () =>
-  jest.requireActual<object>('react-native-worklets/src/mock'),
-);
-
 const SNAPSHOT = buildTestSnapshot();
 
 function renderAiFeatures(app: AppContext, snapshot = SNAPSHOT) {

@@ -12,11 +12,6 @@ import { grantPremium } from '../grant-premium';
 import { renderComponent, renderRoute } from '../render-app';
 import { silenceWarnings } from '../silence-warnings';
 
-// Opening a sheet loads the gesture handler, which binds to the UI runtime that jest lacks.
-jest.mock('react-native-worklets', () =>
-  jest.requireActual<object>('react-native-worklets/src/mock'),
-);
-
 type TestApp = Awaited<ReturnType<typeof createTestApp>>;
 type BillingState = ReturnType<TestApp['fakes']['billing']['state']['getState']>;
 
