@@ -7,13 +7,19 @@ import (
 	"sync"
 	"time"
 
+	"golang.org/x/sync/errgroup"
+
 	"catkin/server/internal/budget"
 	"catkin/server/internal/grid"
 	"catkin/server/internal/pollen"
 )
 
-// failedStateRetryDelay is the time after which a state without values is computed again.
-const failedStateRetryDelay = time.Hour
+const (
+	// failedStateRetryDelay is the time after which a state without values is computed again.
+	failedStateRetryDelay = time.Hour
+	// maxConcurrentStates keeps the lookups from exhausting the database's connection pool.
+	maxConcurrentStates = 10
+)
 
 // State holds one state's indexes for one UTC date. UPIByType is empty when its calls failed.
 type State struct {
@@ -34,19 +40,21 @@ func (s *Service) computeMissingStates(ctx context.Context, stored []State, date
 
 	codes := slices.Sorted(maps.Keys(citiesByState))
 	states := make([]State, len(codes))
-	var computations sync.WaitGroup
+	var computations errgroup.Group
+	computations.SetLimit(maxConcurrentStates)
 	for index, code := range codes {
 		state := storedByCode[code]
 		if state.hasValues() || now.Before(state.ComputedAt.Add(failedStateRetryDelay)) {
 			states[index] = state
 			continue
 		}
-		computations.Go(func() {
+		computations.Go(func() error {
 			days := s.fetchCityDays(ctx, citiesByState[code], date)
 			states[index] = State{Code: code, UPIByType: averageByType(days), ComputedAt: now}
+			return nil
 		})
 	}
-	computations.Wait()
+	_ = computations.Wait() // A failure gives a state without values, not an error.
 	return states
 }
 
