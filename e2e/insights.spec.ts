@@ -29,7 +29,7 @@ test('90 check-ins give a limit, which the week chart flags days against', async
   );
   await expect(page.getByTestId('patterns')).toContainText('88% · 29 of 33');
 
-  await page.getByTestId('tab-forecast').click();
+  await page.getByTestId('open-week-outlook').click();
 
   const outlook = page.getByTestId('week-outlook');
   await expect(outlook).toContainText('Above your limit: today and Wednesday');

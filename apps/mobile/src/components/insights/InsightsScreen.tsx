@@ -1,10 +1,12 @@
 import type { Insights } from '@catkin/core/insights';
+import { router } from 'expo-router';
 
 import { describeSample } from '../../format/insights/insights-text';
 import { WELLNESS_NOTICE } from '../../format/labels';
 import { useInsights } from '../../hooks/insights/use-insights';
 import { useIsPremium } from '../../hooks/use-premium';
 import { AppText } from '../ui/AppText';
+import { TextButton } from '../ui/controls/TextButton';
 import { EmptyState } from '../ui/feedback/EmptyState';
 import { SkeletonCard } from '../ui/feedback/SkeletonCard';
 import { Screen } from '../ui/screen/Screen';
@@ -19,7 +21,14 @@ function PremiumInsights({ insights }: { insights: Insights }) {
   return (
     <>
       {insights.hasEnoughData ? (
-        <LimitCard insights={insights} testID="personal-limit" />
+        <LimitCard insights={insights} testID="personal-limit">
+          <TextButton
+            label="Your week"
+            hasChevron
+            onPress={() => router.navigate('/forecast')}
+            testID="open-week-outlook"
+          />
+        </LimitCard>
       ) : (
         <ProgressCard insights={insights} />
       )}
@@ -33,7 +42,7 @@ export function InsightsScreen() {
   const isPremium = useIsPremium();
   const { status, data: insights, retry } = useInsights();
   return (
-    <Screen testID="insights">
+    <Screen testID="insights-screen">
       <TabHeader title="Insights" subtitle={describeSample(insights?.sample.dayCount)} />
       {status === 'loading' && (
         <>

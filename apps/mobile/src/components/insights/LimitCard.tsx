@@ -1,4 +1,6 @@
 import type { Insights, LevelCounts } from '@catkin/core/insights';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import {
   describeExcludedCheckIns,
@@ -27,14 +29,24 @@ function LimitValue({ limit }: { limit: LevelCounts }) {
   );
 }
 
-export function LimitCard({ insights, testID }: { insights: Insights; testID?: string }) {
+interface LimitCardProps {
+  insights: Insights;
+  /** A link beside the title. */
+  children?: ReactNode;
+  testID?: string;
+}
+
+export function LimitCard({ insights, children, testID }: LimitCardProps) {
   const { limit, levels } = insights;
   const excludedText = describeExcludedCheckIns(insights);
   return (
     <Card tone="accent" testID={testID}>
-      <AppText variant="label" role="heading">
-        Your pollen limit
-      </AppText>
+      <Row isSpread canWrap gap="md">
+        <AppText variant="label" role="heading" style={styles.title}>
+          Your pollen limit
+        </AppText>
+        {children}
+      </Row>
       {limit ? (
         <LimitValue limit={limit} />
       ) : (
@@ -53,3 +65,5 @@ export function LimitCard({ insights, testID }: { insights: Insights; testID?: s
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ title: { flexShrink: 1 } });
