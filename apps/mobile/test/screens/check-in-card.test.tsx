@@ -11,11 +11,6 @@ import { createTestApp } from '../create-test-app';
 import { setJournalReadOnly } from '../journal-storage';
 import { renderComponent } from '../render-app';
 
-// Opening a sheet loads the gesture handler, which binds to the UI runtime that jest lacks.
-jest.mock('react-native-worklets', () =>
-  jest.requireActual<object>('react-native-worklets/src/mock'),
-);
-
 function renderCard(app: AppContext) {
   return renderComponent(
     app,
