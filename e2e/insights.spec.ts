@@ -27,7 +27,7 @@ test('90 check-ins give a limit, which the week chart flags days against', async
   await expect(page.getByTestId('personal-limit')).toContainText(
     '3ModerateAt this level, 13 of your 16 days were rough.',
   );
-  await expect(page.getByTestId('patterns')).toContainText('88% · 29 of 33');
+  await expect(page.getByTestId('patterns')).toContainText(/88% ·\s*29 of 33/);
 
   await page.getByTestId('open-week-outlook').click();
 

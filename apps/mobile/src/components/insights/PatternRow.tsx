@@ -27,15 +27,10 @@ export function PatternRow({ pattern }: { pattern: AllergenPattern }) {
           {ALLERGEN_LABELS[pattern.allergen]}
         </AppText>
         {!isStacked && <Column isFlexible>{meter}</Column>}
-        <AppText variant="secondary" style={!isStacked && styles.counts}>
-          {share !== null && (
-            <>
-              <AppText variant="secondaryStrong">{formatShare(share)}</AppText>
-              {' · '}
-            </>
-          )}
-          {formatRoughCounts(pattern)}
-        </AppText>
+        <Row gap="xs" canWrap style={isStacked ? styles.stackedCounts : styles.counts}>
+          {share !== null && <AppText variant="secondaryStrong">{formatShare(share)} ·</AppText>}
+          <AppText variant="secondary">{formatRoughCounts(pattern)}</AppText>
+        </Row>
       </Row>
       {isStacked && meter}
     </Column>
@@ -44,5 +39,6 @@ export function PatternRow({ pattern }: { pattern: AllergenPattern }) {
 
 const styles = StyleSheet.create({
   label: { width: 96 },
-  counts: { minWidth: 104, textAlign: 'right' },
+  stackedCounts: { flexShrink: 1 },
+  counts: { minWidth: 108, justifyContent: 'flex-end' },
 });
