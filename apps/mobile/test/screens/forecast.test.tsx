@@ -37,10 +37,10 @@ describe('the five-day strip', () => {
     expect(outlook.getByText('Wednesday is your best day')).toBeOnTheScreen();
     expect(listDayLabels()).toEqual([
       'Today, 3, Moderate',
-      'Wednesday, 2, Low, best day',
-      'Thursday, 2, Low',
-      'Friday, 4, High',
-      'Saturday, 5, Very high',
+      'Wed, 2, Low, best day',
+      'Thu, 2, Low',
+      'Fri, 4, High',
+      'Sat, 5, Very high',
     ]);
   });
 
@@ -70,7 +70,7 @@ describe('the five-day strip', () => {
 
     const outlook = await renderForecast(cached);
 
-    expect(outlook.getByLabelText('Saturday, 0, None, estimate')).toBeOnTheScreen();
+    expect(outlook.getByLabelText('Sat, 0, None, estimate')).toBeOnTheScreen();
     expect(outlook.getByText('Dashed days are estimates.')).toBeOnTheScreen();
   });
 

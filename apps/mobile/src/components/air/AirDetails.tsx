@@ -3,6 +3,7 @@ import type { ConditionsSnapshot } from '@catkin/core/conditions';
 
 import { ExplainAirCard } from '../ai/ExplainAirCard';
 import { MissingSourceState } from '../conditions/MissingSourceState';
+import { Deferred } from '../ui/screen/Deferred';
 import { AqiHero } from './AqiHero';
 import { HourlyAqiCard } from './HourlyAqiCard';
 import { PollutantsCard } from './PollutantsCard';
@@ -18,8 +19,10 @@ export function AirDetails({ snapshot }: { snapshot: ConditionsSnapshot }) {
         <AqiHero aqi={aqi.overall} snapshot={snapshot} />
       )}
       {hasPollutantData && <PollutantsCard airQuality={aqi} isStale={stale} />}
-      <HourlyAqiCard snapshot={snapshot} />
-      <ExplainAirCard snapshot={snapshot} />
+      <Deferred>
+        <HourlyAqiCard snapshot={snapshot} />
+        <ExplainAirCard snapshot={snapshot} />
+      </Deferred>
     </>
   );
 }

@@ -1,5 +1,3 @@
-import { useDeferredValue } from 'react';
-
 import { summarizeAllergens } from '../../format/forecast/outlook-text';
 import { usePlaceAndTime } from '../../hooks/forecast/use-place-and-time';
 import { useApp } from '../../hooks/use-app';
@@ -9,6 +7,7 @@ import { refreshPollenMaps } from '../../services/pollen-map/pollen-maps';
 import { ConditionsGate } from '../conditions/ConditionsGate';
 import { WeekOutlookCard } from '../insights/WeekOutlookCard';
 import { SkeletonCard } from '../ui/feedback/SkeletonCard';
+import { Deferred } from '../ui/screen/Deferred';
 import { Screen } from '../ui/screen/Screen';
 import { TabHeader } from '../ui/screen/TabHeader';
 import { PollenMapCard } from './map/PollenMapCard';
@@ -18,8 +17,6 @@ export function ForecastScreen() {
   const app = useApp();
   const subtitle = usePlaceAndTime(summarizeAllergens(useSetting('allergens')));
   const { isRefreshing, onRefresh } = usePullToRefresh();
-  // The chart and the map mount in a second render, so that the strip does not wait for them.
-  const hasPainted = useDeferredValue(true, false);
 
   function refreshAll() {
     onRefresh();
@@ -34,11 +31,15 @@ export function ForecastScreen() {
         {(snapshot) => (
           <>
             <OutlookCard snapshot={snapshot} />
-            {hasPainted ? <WeekOutlookCard snapshot={snapshot} /> : cardSkeleton}
+            <Deferred fallback={cardSkeleton}>
+              <WeekOutlookCard snapshot={snapshot} />
+            </Deferred>
           </>
         )}
       </ConditionsGate>
-      {hasPainted ? <PollenMapCard /> : cardSkeleton}
+      <Deferred fallback={cardSkeleton}>
+        <PollenMapCard />
+      </Deferred>
     </Screen>
   );
 }

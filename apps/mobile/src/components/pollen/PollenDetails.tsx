@@ -5,6 +5,7 @@ import { POLLEN_CREDIT } from '../../format/labels';
 import { MissingSourceState } from '../conditions/MissingSourceState';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { Deferred } from '../ui/screen/Deferred';
 import { FoodsCard } from './FoodsCard';
 import { PollenBreakdown } from './PollenBreakdown';
 import { SeasonsCard } from './SeasonsCard';
@@ -22,9 +23,11 @@ export function PollenDetails({ snapshot }: { snapshot: ConditionsSnapshot }) {
       ) : (
         <MissingSourceState snapshot={snapshot} source="pollen" />
       )}
-      <SeasonsCard snapshot={snapshot} />
-      <TipsCard snapshot={snapshot} />
-      <FoodsCard allergens={allergens} />
+      <Deferred>
+        <SeasonsCard snapshot={snapshot} />
+        <TipsCard snapshot={snapshot} />
+        <FoodsCard allergens={allergens} />
+      </Deferred>
     </>
   );
 }

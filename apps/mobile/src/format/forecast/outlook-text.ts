@@ -51,16 +51,16 @@ export function describeOutlook(
   return { title: `${formatDayName(bestDay.localDate, localDate)} is your best day` };
 }
 
-/** The spoken label of one day of the strip. */
+/** The spoken label of one day of the strip. It starts with the visible text, for voice control. */
 export function describeOutlookDay(
   day: ForecastDay,
   snapshot: ConditionsSnapshot,
-  { today, isBest }: { today: LocalDate; isBest: boolean },
+  { dayName, isBest }: { dayName: string; isBest: boolean },
 ): string {
   const upi = getSelectedUpi(day, snapshot.allergens);
   const starLabel = hasUnhealthyAir(day, snapshot) ? 'lowest pollen' : 'best day';
   return [
-    formatDayName(day.localDate, today),
+    dayName,
     upi,
     getUpiLabel(upi),
     day.estimated ? 'estimate' : null,

@@ -17,7 +17,7 @@ import { AppText } from '../../ui/AppText';
 import { Touchable } from '../../ui/controls/Touchable';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
-import { UpiCircle } from './UpiCircle';
+import { UPI_CIRCLE_SIZE, UpiCircle } from './UpiCircle';
 
 interface DayButtonProps {
   day: ForecastDay;
@@ -42,27 +42,12 @@ export function DayButton({
   const hasLargeText = useIsStacked();
   const upi = getSelectedUpi(day, snapshot.allergens);
   const formatName = isListRow && !hasLargeText ? formatDayName : formatShortDayName;
-
-  const name = (
-    <Row gap="xxs">
-      {isBest && <Icon name="star" size={12} color="accent" />}
-      <AppText variant={isListRow ? 'bodyStrong' : 'secondaryStrong'}>
-        {formatName(day.localDate, today)}
-      </AppText>
-    </Row>
-  );
-  const circle = (
-    <UpiCircle
-      upi={upi}
-      tone={snapshot.stale ? 'none' : getUpiTone(upi)}
-      isEstimated={day.estimated}
-    />
-  );
-  const level = <AppText variant="caption">{getUpiLabel(upi)}</AppText>;
+  const dayName = formatName(day.localDate, today);
+  const tone = snapshot.stale ? 'none' : getUpiTone(upi);
 
   return (
     <Touchable
-      aria-label={describeOutlookDay(day, snapshot, { today, isBest })}
+      aria-label={describeOutlookDay(day, snapshot, { dayName, isBest })}
       aria-expanded={isSelected}
       onPress={onPress}
       style={[
@@ -73,21 +58,14 @@ export function DayButton({
       ]}
       testID={`outlook-day-${day.localDate}`}
     >
-      {isListRow ? (
-        <>
-          {circle}
-          <View style={styles.rowText}>
-            {name}
-            {level}
-          </View>
-        </>
-      ) : (
-        <>
-          {name}
-          {circle}
-          {level}
-        </>
-      )}
+      <Row gap="xxs">
+        {isBest && <Icon name="star" size={12} color="accent" />}
+        <AppText variant={isListRow ? 'bodyStrong' : 'secondaryStrong'}>{dayName}</AppText>
+      </Row>
+      <View style={isListRow && styles.leadingCircle}>
+        <UpiCircle upi={upi} tone={tone} isEstimated={day.estimated} />
+      </View>
+      <AppText variant="caption">{getUpiLabel(upi)}</AppText>
     </Touchable>
   );
 }
@@ -102,17 +80,21 @@ const useStyles = createStylesHook((colors) => ({
   column: { flex: 1, gap: SPACING.sm, paddingVertical: SPACING.sm },
   row: {
     flexDirection: 'row',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.xs,
-  },
-  rowText: {
-    flex: 1,
-    flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
+    minHeight: UPI_CIRCLE_SIZE + SPACING.md,
+    paddingLeft: UPI_CIRCLE_SIZE + SPACING.xl,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  leadingCircle: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: SPACING.sm,
+    justifyContent: 'center',
   },
   best: { backgroundColor: colors.muted },
   selected: { borderColor: colors.accent },

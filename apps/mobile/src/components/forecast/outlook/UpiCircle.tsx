@@ -5,7 +5,7 @@ import { NO_VALUE } from '../../../format/labels';
 import { useColors } from '../../../hooks/use-theme';
 import { AppText } from '../../ui/AppText';
 
-const SIZE = 42;
+export const UPI_CIRCLE_SIZE = 42;
 
 interface UpiCircleProps {
   upi: number | null;
@@ -30,11 +30,11 @@ export function UpiCircle({ upi, tone, isEstimated }: UpiCircleProps) {
 
 const styles = StyleSheet.create({
   circle: {
-    width: SIZE,
-    height: SIZE,
+    width: UPI_CIRCLE_SIZE,
+    height: UPI_CIRCLE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: SIZE / 2,
+    borderRadius: UPI_CIRCLE_SIZE / 2,
     borderWidth: 2,
   },
 });
