@@ -1,7 +1,7 @@
 import type { DailySnapshot } from '../conditions';
 import { listDates, type LocalDate } from '../dates';
 import type { CheckIn, RoutineEntry, RoutineItem } from '../journal';
-import type { ExportRange } from './export-period';
+import type { ExportRange } from './report-period';
 
 export interface ReportDose extends RoutineEntry {
   name: string;

@@ -1,4 +1,4 @@
 export * from './build-report';
-export * from './export-period';
+export * from './report-period';
 export * from './report-statistics';
 export * from './timeline';

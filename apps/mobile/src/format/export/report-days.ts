@@ -11,15 +11,14 @@ import { formatPercent, formatWind } from '../units';
 import { html, type Html } from './html';
 import { formatDose, formatSymptoms } from './report-text';
 
-/** The last column takes the remaining width. */
-const COLUMNS = [
-  { title: 'Date', width: '11%' },
-  { title: 'Feeling', width: '8%' },
-  { title: 'Pollen, 0 to 5', width: '19.5%' },
-  { title: 'AQI', width: '4.5%' },
-  { title: 'Humidity, wind', width: '11%' },
-  { title: 'Grade', width: '6%' },
-  { title: 'Symptoms, routine and note', width: 'auto' },
+const COLUMN_TITLES = [
+  'Date',
+  'Feeling',
+  'Pollen, 0 to 5',
+  'AQI',
+  'Humidity, wind',
+  'Grade',
+  'Symptoms, routine and note',
 ];
 
 function renderLine(className: string, text: string | undefined): Html | null {
@@ -66,7 +65,7 @@ function renderLoggedCells(
 export function renderDaysSection(days: ReportDay[], preferences: FormatPreferences): Html {
   const spansYears = days[0]?.localDate.slice(0, 4) !== days.at(-1)?.localDate.slice(0, 4);
   const datePattern = spansYears ? 'MMM D, YYYY' : 'ddd, MMM D';
-  const blankCells = html`<td colspan="${COLUMNS.length - 1}"></td>`;
+  const blankCells = html`<td colspan="${COLUMN_TITLES.length - 1}"></td>`;
   const rows = days.map(
     (day) =>
       html`<tr>
@@ -80,7 +79,7 @@ export function renderDaysSection(days: ReportDay[], preferences: FormatPreferen
     <table class="rows">
       <thead>
         <tr>
-          ${COLUMNS.map(({ title, width }) => html`<th style="width:${width}">${title}</th>`)}
+          ${COLUMN_TITLES.map((title) => html`<th>${title}</th>`)}
         </tr>
       </thead>
       <tbody>

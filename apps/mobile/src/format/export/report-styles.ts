@@ -49,8 +49,9 @@ header { display: flex; justify-content: space-between; gap: 24px; padding-botto
 .totals td { text-align: right }
 
 .days { margin-top: 0; break-before: page; break-inside: auto }
-.days table { table-layout: fixed; font-size: 11px }
-.days thead th { color: ${colors.secondaryText}; font-weight: 600; overflow-wrap: normal }
+.days table { font-size: 11px; white-space: nowrap }
+.days tr > :last-child { width: 100%; white-space: normal }
+.days thead th { color: ${colors.secondaryText}; font-weight: 600 }
 .days .secondary { font-size: 10px }
 .badge { padding: 1px 7px; border-radius: 5px; background: var(--tint); color: var(--text); font-weight: 600 }
 .note { font-style: italic; white-space: pre-wrap }
