@@ -65,5 +65,11 @@ export function ConfirmCheckInScreen({ initialFeeling }: { initialFeeling: Feeli
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: SPACING.lg, paddingVertical: SPACING.xxxl },
+  hero: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    paddingVertical: SPACING.xxxl,
+  },
 });
