@@ -4,7 +4,7 @@ import { INSIGHTS_STATES } from './insights';
 import { JOURNAL_STATES } from './journal';
 import { ONBOARDING_STATES } from './onboarding';
 import { PREMIUM_STATES } from './premium';
-import { SETUP_STATES } from './setup';
+import { SETTINGS_STATES } from './settings';
 import { TODAY_STATES } from './today';
 import { WIDGETS_STATES } from './widgets';
 
@@ -12,7 +12,7 @@ export const SCREEN_STATES = Object.entries({
   ...ONBOARDING_STATES,
   ...TODAY_STATES,
   ...FORECAST_STATES,
-  ...SETUP_STATES,
+  ...SETTINGS_STATES,
   ...JOURNAL_STATES,
   ...DATA_STATES,
   ...PREMIUM_STATES,

@@ -3,7 +3,7 @@ import type { AqiCategory } from '@catkin/core/air';
 export type ColorScheme = 'light' | 'dark';
 
 /** `fill` is for shapes. `text` reaches 4.5:1 on `tint`, on cards and on the page. */
-export interface ToneColors {
+interface ToneColors {
   fill: string;
   tint: string;
   text: string;

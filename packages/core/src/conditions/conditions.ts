@@ -5,7 +5,7 @@ import type { Location } from '../location';
 import type { PollenLevels } from '../pollen';
 import type { Weather } from '../weather';
 
-export interface SourceState {
+interface SourceState {
   status: 'ok' | 'stale' | 'unavailable' | 'not_covered';
   fetchedAt: string | null;
 }

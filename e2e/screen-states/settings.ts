@@ -1,6 +1,6 @@
 import type { ScreenStates } from './screen-state';
 
-export const SETUP_STATES: ScreenStates = {
+export const SETTINGS_STATES: ScreenStates = {
   settings: async (app, page) => {
     await app.launch({ path: '/settings', settings: { allergens: ['grass', 'oak', 'ragweed'] } });
     await page.getByTestId('settings-screen').waitFor();
