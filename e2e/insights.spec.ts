@@ -66,7 +66,7 @@ test('health stays connected across a restart, until it is disconnected in Setti
   await expect(page.getByTestId('health-comparison')).toBeVisible();
 
   await page.getByTestId('tab-settings').click();
-  await page.getByRole('switch', { name: 'Health Connect' }).click();
+  await page.getByRole('switch', { name: 'Apple Health' }).click();
 
   await expect(page.getByTestId('snackbar')).toContainText('health data is deleted');
   await page.getByTestId('tab-insights').click();

@@ -32,6 +32,15 @@ export const JOURNAL_STATES: ScreenStates = {
     await app.launch({ path: '/journal' });
     await page.getByTestId('calendar').waitFor();
   },
+  'journal-unreadable': async (app, page) => {
+    await app.launch({ path: '/journal', fakes: { disk: { mode: 'unreadable' } } });
+    await page.getByTestId('journal-error').waitFor();
+  },
+  'journal-save-failed': async (app, page) => {
+    await app.launch({ fakes: { disk: { mode: 'full' } } });
+    await page.getByTestId('check-in-good').click();
+    await page.getByText(/Couldn't save your check-in/).waitFor();
+  },
   'journal-history': openSeededHistory,
   'journal-check-in-sheet': async (app, page) => {
     await openSeededHistory(app, page);

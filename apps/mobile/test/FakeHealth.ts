@@ -90,7 +90,7 @@ export function createFakeHealth() {
   }
 
   const source: HealthSource = {
-    name: 'Health Connect',
+    name: 'Apple Health',
     getAvailability: () =>
       Promise.resolve(AVAILABILITY_BY_MODE[state.getState().mode] ?? 'available'),
     requestPermission: () => incrementCounter('permissionRequestCount'),

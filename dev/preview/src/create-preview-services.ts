@@ -15,6 +15,6 @@ export function createPreviewServices(fakes: Fakes): Services {
     files: createBrowserFileSharing(),
     imageCapture: createBrowserImageCapture(),
     keyValueStorage: AsyncStorage,
-    openSqlite,
+    openSqlite: () => fakes.disk.guardConnection(openSqlite),
   };
 }

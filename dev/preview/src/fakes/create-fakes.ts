@@ -5,6 +5,7 @@ import { createFakeBackgroundTask } from './FakeBackgroundTask';
 import { createFakeBilling } from './FakeBilling';
 import { createFakeClock } from './FakeClock';
 import { createFakeDevice } from './FakeDevice';
+import { createFakeDisk } from './FakeDisk';
 import { createFakeFileSharing } from './FakeFileSharing';
 import { createFakeImageCapture } from './FakeImageCapture';
 import { createFakeLiveStatus } from './FakeLiveStatus';
@@ -33,6 +34,7 @@ export function createFakes() {
     billing: createFakeBilling(clock),
     clock,
     device: createFakeDevice(),
+    disk: createFakeDisk(),
     files: createFakeFileSharing(),
     health: createFakeHealth(),
     imageCapture: createFakeImageCapture(),

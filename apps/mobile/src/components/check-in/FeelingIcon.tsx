@@ -1,14 +1,9 @@
 import type { Feeling } from '@catkin/core/journal';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { MOUTH_PATHS } from '../../constants/feeling-faces';
 import { FEELING_TONES } from '../../constants/tones';
 import { useColors } from '../../hooks/use-theme';
-
-const MOUTH_PATHS: Record<Feeling, string> = {
-  good: 'M8 14.2q4 4.4 8 0',
-  okay: 'M8.5 15.2h7',
-  rough: 'M8.2 16.6q3.8-4.2 7.6 0',
-};
 
 /** Decorative. Drawn here because Ionicons has no neutral face. */
 export function FeelingIcon({ feeling, size = 22 }: { feeling: Feeling; size?: number }) {

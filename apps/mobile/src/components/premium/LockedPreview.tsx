@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SPACING } from '../../constants/layout';
+import { RADII, SPACING } from '../../constants/layout';
 import { useApp } from '../../hooks/use-app';
 import { createStylesHook } from '../../hooks/use-theme';
 import { openUpgradeSheet } from '../../services/billing/upgrade-sheet';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
-import { Card } from '../ui/Card';
 import { Button } from '../ui/controls/Button';
 
 interface LockedPreviewProps {
@@ -27,9 +26,11 @@ export function LockedPreview({ benefit, children, testID }: LockedPreviewProps)
         <View style={styles.tag}>
           <Badge label="Example" tone="none" />
         </View>
-        <View style={styles.dimmed}>{children}</View>
+        <View style={styles.backing}>
+          <View style={styles.dimmed}>{children}</View>
+        </View>
       </View>
-      <Card style={styles.offer}>
+      <View style={styles.offer}>
         <AppText variant="bodyStrong" isCentered>
           {benefit}
         </AppText>
@@ -39,18 +40,24 @@ export function LockedPreview({ benefit, children, testID }: LockedPreviewProps)
           onPress={() => openUpgradeSheet(app)}
           testID="upgrade-open"
         />
-      </Card>
+      </View>
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  example: { pointerEvents: 'none' },
+  example: { zIndex: 1, pointerEvents: 'none' },
   tag: { zIndex: 1, alignSelf: 'center', flexDirection: 'row', marginBottom: -SPACING.md },
-  dimmed: { gap: SPACING.md, opacity: 0.5 },
+  // Opaque, so that the offer tucked behind the example does not show through it.
+  backing: { borderRadius: RADII.card, backgroundColor: colors.card },
+  dimmed: { gap: SPACING.md, opacity: 0.55 },
   offer: {
-    marginTop: -SPACING.xs,
-    marginHorizontal: SPACING.md,
-    boxShadow: `0 4px 16px ${colors.shadow}`,
+    gap: SPACING.md,
+    marginTop: -RADII.card,
+    padding: SPACING.lg,
+    paddingTop: RADII.card + SPACING.md,
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+    backgroundColor: colors.muted,
   },
 }));

@@ -13,6 +13,7 @@ import { AppText } from '../ui/AppText';
 import { Column } from '../ui/Column';
 import { ListGroup } from '../ui/lists/ListGroup';
 import { ListRow } from '../ui/lists/ListRow';
+import { Deferred } from '../ui/screen/Deferred';
 import { Screen } from '../ui/screen/Screen';
 import { TabHeader } from '../ui/screen/TabHeader';
 import { ShortcutSettingsGroup } from '../voice/ShortcutSettingsGroup';
@@ -29,35 +30,37 @@ export function SettingsScreen() {
       <SubscriptionSettingsGroup />
       <PersonalSettingsGroup />
       <DisplaySettingsGroup />
-      <AiSettingsGroup />
-      <HealthSettingsGroup />
-      <ShortcutSettingsGroup />
-      <ListGroup title="About">
-        <ListRow
-          icon="information-circle-outline"
-          title="About this data"
-          hint="Sources and how grades work"
-          onPress={() => router.navigate('/about-data')}
-          testID="settings-about-data"
-        />
-        <ListRow
-          icon="shield-checkmark-outline"
-          title="Privacy and wellness"
-          hint="What stays on your phone"
-          onPress={() => router.navigate('/privacy')}
-          testID="settings-privacy"
-        />
-        <ContactSupportRow />
-      </ListGroup>
-      <DataSettingsGroup />
-      <Column gap="xs" style={styles.footer}>
-        <AppText variant="secondaryStrong" color="secondaryText" isCentered>
-          Catkin {appInfo.version}
-        </AppText>
-        <AppText variant="caption" isCentered>
-          {WELLNESS_NOTICE}
-        </AppText>
-      </Column>
+      <Deferred>
+        <AiSettingsGroup />
+        <HealthSettingsGroup />
+        <ShortcutSettingsGroup />
+        <ListGroup title="About">
+          <ListRow
+            icon="information-circle-outline"
+            title="About this data"
+            hint="Sources and how grades work"
+            onPress={() => router.navigate('/about-data')}
+            testID="settings-about-data"
+          />
+          <ListRow
+            icon="shield-checkmark-outline"
+            title="Privacy and wellness"
+            hint="What stays on your phone"
+            onPress={() => router.navigate('/privacy')}
+            testID="settings-privacy"
+          />
+          <ContactSupportRow />
+        </ListGroup>
+        <DataSettingsGroup />
+        <Column gap="xs" style={styles.footer}>
+          <AppText variant="secondaryStrong" color="secondaryText" isCentered>
+            Catkin {appInfo.version}
+          </AppText>
+          <AppText variant="caption" isCentered>
+            {WELLNESS_NOTICE}
+          </AppText>
+        </Column>
+      </Deferred>
     </Screen>
   );
 }

@@ -3,13 +3,16 @@ import { Row } from '@catkin/mobile/src/components/ui/Row';
 import { useApp } from '@catkin/mobile/src/hooks/use-app';
 import { reportFailure } from '@catkin/mobile/src/services/snackbar';
 import { useState } from 'react';
+import { useStore } from 'zustand';
 
+import { DISK_MODES } from '../../fakes/FakeDisk';
 import { seedJournal } from '../../sample-journal/seed-journal';
-import { PanelSection, type SectionProps } from '../PanelSection';
+import { ModePicker, PanelSection, type SectionProps } from '../PanelSection';
 
 const DAY_COUNTS = [10, 20, 90, 365, 3650];
 
-export function JournalSection(_props: SectionProps) {
+export function JournalSection({ fakes: { disk } }: SectionProps) {
+  const diskMode = useStore(disk.state, (state) => state.mode);
   const app = useApp();
   const [pendingDayCount, setPendingDayCount] = useState<number | null>(null);
 
@@ -20,7 +23,7 @@ export function JournalSection(_props: SectionProps) {
   }
 
   return (
-    <PanelSection title="Sample journal" subtitle="Overwrites that many days, ending yesterday.">
+    <PanelSection title="Journal" subtitle="A sample overwrites that many days, ending yesterday.">
       <Row canWrap>
         {DAY_COUNTS.map((dayCount) => (
           <Button
@@ -33,6 +36,12 @@ export function JournalSection(_props: SectionProps) {
           />
         ))}
       </Row>
+      <ModePicker
+        name="disk"
+        modes={DISK_MODES}
+        value={diskMode}
+        onChange={(mode) => disk.state.setState({ mode })}
+      />
     </PanelSection>
   );
 }

@@ -3,7 +3,7 @@ import { MAX_UPI } from '@catkin/core/pollen';
 import { G } from 'react-native-svg';
 
 import { getUpiTone } from '../../../constants/tones';
-import { LevelShape, LimitFlag, MissingMark, ValueLabel } from './OutlookMarks';
+import { ColumnTrack, LevelShape, LimitFlag, MissingMark, ValueLabel } from './OutlookMarks';
 
 /** Keeps a level of 0 visible, unlike a missing one. */
 const MIN_BAR_HEIGHT = 3;
@@ -41,6 +41,7 @@ export function OutlookColumn({ day, box, limitUpi, isStale }: OutlookColumnProp
   const isFlagged = relation === 'above' || relation === 'at';
   return (
     <G testID="outlook-bar">
+      <ColumnTrack x={x} y={getLevelY(box, MAX_UPI)} width={width} height={box.height} />
       <LevelShape
         x={x}
         y={topY}

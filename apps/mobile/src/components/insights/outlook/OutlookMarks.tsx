@@ -19,11 +19,19 @@ interface Point {
   y: number;
 }
 
-interface LevelShapeProps {
+interface Box {
   x: number;
   y: number;
   width: number;
   height: number;
+}
+
+/** The full range behind a bar. */
+export function ColumnTrack(box: Box) {
+  return <Rect {...box} rx={RADII.badge} fill={useColors().track} fillOpacity={0.4} />;
+}
+
+interface LevelShapeProps extends Box {
   tone: Tone;
   isEstimated: boolean;
 }

@@ -32,11 +32,11 @@ export function ListRow({
 }: ListRowProps) {
   const isStacked = useIsStacked();
   const content = (
-    <Row gap="md" style={styles.row} testID={onPress ? undefined : testID}>
+    <Row gap="md" canWrap={isStacked} style={styles.row} testID={onPress ? undefined : testID}>
       {icon && !isStacked && (
         <IconTile name={icon} size={36} tone={isDestructive ? 'veryHigh' : 'accent'} />
       )}
-      <Column isFlexible>
+      <Column isFlexible style={isStacked && Boolean(children) && styles.fullWidth}>
         <AppText variant="bodyStrong" color={isDestructive ? 'veryHigh' : 'text'}>
           {title}
         </AppText>
@@ -57,4 +57,7 @@ export function ListRow({
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: 60, paddingVertical: SPACING.md } });
+const styles = StyleSheet.create({
+  row: { minHeight: 60, paddingVertical: SPACING.md },
+  fullWidth: { flexBasis: '100%' },
+});

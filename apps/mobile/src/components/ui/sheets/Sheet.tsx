@@ -79,8 +79,7 @@ export function Sheet({
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={requestClose}
     >
-      {/* Takes the initial focus, since focusing a control that is still off screen scrolls to it. */}
-      <GestureHandlerRootView tabIndex={-1} style={styles.root}>
+      <GestureHandlerRootView style={styles.root}>
         <BottomSheet
           ref={sheetRef}
           accessible={false}
@@ -127,7 +126,7 @@ function SheetGrip() {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  root: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  root: { flex: 1 },
   backdrop: { backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: RADII.hero,
