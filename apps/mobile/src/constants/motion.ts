@@ -1,1 +1,2 @@
-export const DURATIONS_MS = { fast: 120, medium: 200, slow: 320 } as const;
+/** Sheets slide in and rings fill within this time, easing out. */
+export const ENTRANCE_DURATION_MS = 320;

@@ -7,6 +7,7 @@ import { createMemoryStorage } from '../../test/memory-storage';
 import { openNodeSqlite } from '../../test/node-sqlite';
 import { listAlertLogEntries } from './alert-log';
 import { createDatabase } from './database';
+import { listCheckInDays } from './insights/check-in-days';
 import { listHealthDays } from './insights/health-days';
 import { readJournalRecords } from './journal-records';
 import { listReadings } from './premium/readings';
@@ -55,6 +56,10 @@ test('a format 1 database opens with the rows of every table', async () => {
   const { read } = await openSampleDatabase();
 
   expect(await read(readJournalRecords)).toMatchObject(EXPECTED_JOURNAL);
+  expect(await read(listCheckInDays)).toMatchObject([
+    { levels: { byType: { grass: 5 } } },
+    { levels: { byType: { grass: 4 } } },
+  ]);
   expect(await read(listHealthDays)).toMatchObject([{ sleepMin: 370, restingHr: null }]);
   expect(await read(listAlertLogEntries)).toMatchObject([{ type: 'pollen' }]);
   expect(await read((sql) => listReadings(sql, 'ai_morning', '2027-04-13'))).toMatchObject([

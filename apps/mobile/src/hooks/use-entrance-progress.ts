@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Easing } from 'react-native';
 
-import { DURATIONS_MS } from '../constants/motion';
+import { ENTRANCE_DURATION_MS } from '../constants/motion';
 
 const easeOut = Easing.out(Easing.cubic);
 
@@ -15,7 +15,7 @@ export function useEntranceProgress(isAnimated: boolean): number {
 
     function advance(startMs: number, frameMs: number) {
       if (!isMounted) return;
-      const elapsed = Math.min((frameMs - startMs) / DURATIONS_MS.slow, 1);
+      const elapsed = Math.min((frameMs - startMs) / ENTRANCE_DURATION_MS, 1);
       setProgress(easeOut(elapsed));
       if (elapsed < 1) requestAnimationFrame((nextFrameMs) => advance(startMs, nextFrameMs));
     }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { enableGps, type GpsResult } from '../services/settings/location';
 import { useApp } from './use-app';
@@ -13,10 +13,14 @@ export function useGps(onLocated: () => void) {
   async function locate() {
     if (status === 'locating') return;
     setStatus('locating');
-    const result = await enableGps(app);
-    setStatus(result);
-    if (result === 'located') onLocated();
+    setStatus(await enableGps(app));
   }
+
+  // An effect, so that a position that arrives after the screen has closed navigates nowhere.
+  const handleLocated = useEffectEvent(onLocated);
+  useEffect(() => {
+    if (status === 'located') handleLocated();
+  }, [status]);
 
   return {
     isLocating: status === 'locating',

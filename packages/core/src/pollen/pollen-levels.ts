@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { getPollenType, isPollenType, POLLEN_TYPES, type Allergen } from './allergens';
 
 export const MAX_UPI = 5;
-const upiSchema = z.int().min(0).max(MAX_UPI);
+export const upiSchema = z.int().min(0).max(MAX_UPI);
 
 export const pollenLevelsSchema = z.object({
   /** A row with `plant: null` is its type's total. Rows can name plants unknown to this release. */

@@ -2,7 +2,7 @@ import type { Insights } from '@catkin/core/insights';
 import { router } from 'expo-router';
 
 import { describeSample } from '../../format/insights/insights-text';
-import { WELLNESS_NOTICE } from '../../format/labels';
+import { POLLEN_CREDIT, WELLNESS_NOTICE } from '../../format/labels';
 import { useInsights } from '../../hooks/insights/use-insights';
 import { useIsPremium } from '../../hooks/use-premium';
 import { AppText } from '../ui/AppText';
@@ -68,7 +68,7 @@ export function InsightsScreen() {
             <LockedInsights insights={insights} />
           )}
           <AppText variant="caption" isCentered>
-            {WELLNESS_NOTICE}
+            {`${WELLNESS_NOTICE}\n${POLLEN_CREDIT}`}
           </AppText>
         </>
       )}

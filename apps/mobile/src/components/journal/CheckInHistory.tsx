@@ -1,10 +1,12 @@
 import type { LocalDate } from '@catkin/core/dates';
+import { getMonthRange } from '@catkin/core/journal';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useHistory } from '../../hooks/journal/use-history';
 import { useToday } from '../../hooks/use-time';
 import { CheckInSheet } from '../check-in/CheckInSheet';
+import { DataCredit } from '../conditions/DataCredit';
 import { EmptyState } from '../ui/feedback/EmptyState';
 import { SkeletonCard } from '../ui/feedback/SkeletonCard';
 import { HistoryEntryCard } from './HistoryEntryCard';
@@ -24,16 +26,13 @@ export function CheckInHistory() {
       </ScrollView>
     );
   }
-  if (result.status === 'loading') {
-    return (
-      <>
-        <SkeletonCard rowCount={8} />
-        <SkeletonCard rowCount={1} />
-      </>
-    );
-  }
 
-  const { monthStartDate, feelingsByDate, entries } = result.data;
+  // The calendar and the list mount while the first page loads, and fill in when it arrives.
+  const { monthStartDate, feelingsByDate, entries } = result.data ?? {
+    monthStartDate: getMonthRange(today).startDate,
+    feelingsByDate: null,
+    entries: [],
+  };
   const emptyState =
     monthOffset === 0 ? (
       <EmptyState
@@ -68,7 +67,8 @@ export function CheckInHistory() {
             onSelectDate={setSheetDate}
           />
         }
-        ListEmptyComponent={emptyState}
+        ListEmptyComponent={result.data ? emptyState : <SkeletonCard rowCount={1} />}
+        ListFooterComponent={entries.length > 0 ? <DataCredit /> : null}
         onEndReached={() => result.loadNextPage(entries.length)}
         testID="history-list"
       />

@@ -15,7 +15,8 @@ interface MonthCalendarProps {
   /** Months from the current one: 0 or negative. */
   monthOffset: number;
   today: LocalDate;
-  feelingsByDate: Map<LocalDate, Feeling>;
+  /** Null while loading. */
+  feelingsByDate: Map<LocalDate, Feeling> | null;
   onChangeMonth: (monthOffset: number) => void;
   onSelectDate: (localDate: LocalDate) => void;
 }
@@ -31,7 +32,7 @@ export function MonthCalendar({
   onSelectDate,
 }: MonthCalendarProps) {
   return (
-    <Card style={styles.card} testID="calendar">
+    <Card aria-busy={!feelingsByDate} style={styles.card} testID="calendar">
       <Row isSpread canWrap gap="xxs">
         <AppText variant="cardTitle" role="heading" aria-live="polite" style={styles.title}>
           {formatLocalDate(monthStartDate, 'MMMM YYYY')}
@@ -76,7 +77,7 @@ export function MonthCalendar({
                   <CalendarDay
                     localDate={localDate}
                     today={today}
-                    feeling={feelingsByDate.get(localDate) ?? null}
+                    feeling={feelingsByDate?.get(localDate) ?? null}
                     onPress={onSelectDate}
                   />
                 )}

@@ -50,9 +50,9 @@ export function TodayScreen() {
             <PollenSummaryCard snapshot={snapshot} onPress={() => openDetails('pollen')} />
             <AirSummaryCard snapshot={snapshot} onPress={() => openDetails('air')} />
             <MorningReadingCard snapshot={snapshot} />
-            <DataCredit />
           </>
         )}
+        {snapshot && <DataCredit />}
       </Screen>
       {snapshot && layoutMode === 'twoColumn' && (
         <DetailsColumn snapshot={snapshot} topic={topic} onChangeTopic={setTopic} />

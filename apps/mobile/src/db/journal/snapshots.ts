@@ -3,6 +3,7 @@ import type { LocalDate } from '@catkin/core/dates';
 import { z } from 'zod';
 
 import type { SqliteConnection } from '../../platform/storage';
+import { serializePollenLevels } from './pollen-levels-column';
 import { ALL_DATES, jsonColumnSchema, selectRows, upsertRows, type DateRange } from './rows';
 
 const rowSchema = z
@@ -41,6 +42,7 @@ export function upsertSnapshots(
 ): Promise<void> {
   return upsertRows(sql, 'snapshots', snapshots, (snapshot) => ({
     local_date: snapshot.localDate,
+    levels_json: serializePollenLevels(snapshot),
     snapshot_json: serializeSnapshot(snapshot),
   }));
 }

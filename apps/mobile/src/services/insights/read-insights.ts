@@ -8,5 +8,5 @@ export async function readInsights(
   sql: SqliteConnection,
   allergens: readonly Allergen[],
 ): Promise<Insights> {
-  return computeInsights(await listCheckInDays(sql, allergens), allergens);
+  return computeInsights(await listCheckInDays(sql), allergens);
 }

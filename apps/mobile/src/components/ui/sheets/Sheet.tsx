@@ -4,13 +4,20 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  useCallback,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, MAX_CONTENT_WIDTH, RADII, SPACING } from '../../../constants/layout';
-import { DURATIONS_MS } from '../../../constants/motion';
+import { ENTRANCE_DURATION_MS } from '../../../constants/motion';
 import { createStylesHook } from '../../../hooks/use-theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../controls/IconButton';
@@ -33,7 +40,7 @@ interface SheetProps {
   testID?: string;
 }
 
-const ANIMATION = { duration: DURATIONS_MS.slow };
+const ANIMATION = { duration: ENTRANCE_DURATION_MS };
 
 /**
  * Open while mounted. The `Modal` moves screen-reader focus into it and handles Android back.
@@ -56,18 +63,22 @@ export function Sheet({
   const requestClose = () => (hasUnsavedChanges ? setIsConfirmingDiscard(true) : close());
   useImperativeHandle(ref, () => ({ close }));
 
-  const renderBackdrop = (props: BottomSheetBackdropProps) => (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel=""
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      pressBehavior={hasUnsavedChanges ? 0 : 'close'}
-      onPress={hasUnsavedChanges ? requestClose : undefined}
-      style={[props.style, styles.backdrop]}
-    />
+  // The library mounts this as a component, so a new identity would remount the backdrop.
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel=""
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior={hasUnsavedChanges ? 0 : 'close'}
+        onPress={hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : undefined}
+        style={[props.style, styles.backdrop]}
+      />
+    ),
+    [hasUnsavedChanges, styles],
   );
 
   return (

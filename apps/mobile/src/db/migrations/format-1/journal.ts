@@ -1,8 +1,11 @@
 export const JOURNAL_TABLES = `
 CREATE TABLE snapshots (
   local_date TEXT PRIMARY KEY,
+  levels_json TEXT NOT NULL,
   snapshot_json TEXT NOT NULL
 ) STRICT;
+
+CREATE INDEX snapshot_levels ON snapshots (local_date, levels_json);
 
 CREATE TABLE check_ins (
   local_date TEXT PRIMARY KEY,
