@@ -1,9 +1,12 @@
 import { MINUTE_MS } from '@catkin/core/dates';
 import { buildCachedConditions } from '@catkin/core/testing';
+import { AppState } from 'react-native';
 
+import { createAiApp } from '../../../test/create-ai-app';
 import { createTestApp } from '../../../test/create-test-app';
 import { startApp } from './start-app';
 
+const initialAppState = AppState.currentState;
 let stopApp: () => void;
 
 async function startTestApp() {
@@ -18,6 +21,7 @@ beforeEach(() => jest.useFakeTimers());
 
 afterEach(() => {
   stopApp();
+  AppState.currentState = initialAppState;
   jest.useRealTimers();
 });
 
@@ -38,4 +42,17 @@ test('coming back online refreshes due conditions at once', async () => {
   fakes.network.state.setState({ isOnline: true });
 
   expect(getConditions).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['active', 1],
+  ['background', 0],
+] as const)('a start in the %s state sends %i AI requests', async (state, requestCount) => {
+  const { app, sendAiRequest } = await createAiApp();
+  AppState.currentState = state;
+
+  stopApp = startApp(app);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(sendAiRequest).toHaveBeenCalledTimes(requestCount);
 });

@@ -87,6 +87,7 @@ export function startApp(app: AppContext): Unsubscribe {
     watchEntitlement,
     watchAiAccess,
   ].map((watch) => watch(app));
-  void synchronizeApp(app, 'foreground');
+  // iOS can connect the app's scene, and so mount its screens, while it is in the background.
+  void synchronizeApp(app, AppState.currentState === 'background' ? 'background' : 'foreground');
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

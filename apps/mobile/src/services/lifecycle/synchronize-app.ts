@@ -12,6 +12,9 @@ import { updateWidgets } from '../widgets/update-widgets';
 import { loadApp } from './load-app';
 import { updateRenderedTime } from './rendered-time';
 
+/** Exceeds the API timeout. GPS, billing and the health store have no timeout of their own. */
+const REFRESH_TIMEOUT_MS = 15_000;
+
 type Step = (app: AppContext) => Promise<unknown>;
 
 /** Runs `steps` concurrently. A failed step stops no other, and the next synchronization repeats it. */
@@ -20,6 +23,15 @@ async function runSteps(app: AppContext, steps: Step[]): Promise<void> {
   for (const result of results) {
     if (result.status === 'rejected') console.warn('synchronization step failed', result.reason);
   }
+}
+
+/** Resolves when `work` does, or after `timeoutMs`. `work` continues in either case. */
+function waitWithTimeout(work: Promise<void>, timeoutMs: number): Promise<void> {
+  let timer: ReturnType<typeof setTimeout>;
+  const timeout = new Promise<void>((resolve) => {
+    timer = setTimeout(resolve, timeoutMs);
+  });
+  return Promise.race([work, timeout]).finally(() => clearTimeout(timer));
 }
 
 /** Brings everything outside the app's own screens up to date with its state. */
@@ -35,17 +47,17 @@ export async function synchronizeApp(
   if (!(await loadApp(app))) return;
   updateRenderedTime(app);
 
+  // Taps are dated in the active location's time zone, which the GPS step can change.
+  await runSteps(app, [importQueuedCheckIns]);
+
   const foregroundSteps = [
     refreshGpsLocation,
     refreshEntitlement,
     loadAiConsent,
     refreshHealthDays,
   ];
-  await runSteps(app, [
-    importQueuedCheckIns,
-    refreshConditions,
-    ...(trigger === 'foreground' ? foregroundSteps : []),
-  ]);
+  const steps = [refreshConditions, ...(trigger === 'foreground' ? foregroundSteps : [])];
+  await waitWithTimeout(runSteps(app, steps), REFRESH_TIMEOUT_MS);
   if (trigger === 'foreground') void requestMorningReading(app);
   await updateSurfaces(app);
 }

@@ -1,7 +1,10 @@
+import type { Coordinates } from '@catkin/core/location';
 import { AUSTIN } from '@catkin/core/testing';
 
 import { createTestApp } from '../../../test/create-test-app';
+import type { AppContext } from '../app-context';
 import { getLocation } from '../current-state';
+import { deleteAllData } from '../data/delete-all-data';
 import { enableGps, refreshGpsLocation, selectPlace } from './location';
 
 const SEATTLE_POSITION = { lat: 47.606209, lon: -122.332071 };
@@ -32,6 +35,25 @@ test.each(['denied', 'unavailable'] as const)(
     expect(app.stores.settings.getState().locationMode).toBe('manual');
   },
 );
+
+test.each([
+  ['a city is picked', (app: AppContext) => selectPlace(app, AUSTIN)],
+  ['all data is deleted', deleteAllData],
+])('a position that arrives after %s is discarded', async (_name, changeSettings) => {
+  const { app } = await createTestApp();
+  const position = Promise.withResolvers<Coordinates>();
+  jest.spyOn(app.location, 'getPosition').mockReturnValue(position.promise);
+  const locating = enableGps(app);
+
+  await changeSettings(app);
+  position.resolve(SEATTLE_POSITION);
+  await locating;
+
+  expect(app.stores.settings.getState()).toMatchObject({
+    locationMode: 'manual',
+    gpsLocation: null,
+  });
+});
 
 test('GPS mode follows the phone to another city', async () => {
   const { app, fakes } = await createTestApp();

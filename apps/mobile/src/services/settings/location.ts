@@ -46,16 +46,24 @@ async function readGpsLocation(app: AppContext): Promise<Location | null> {
   return buildLocation({ ...city, ...position, timezone: app.clock.getTimezone() });
 }
 
+/** A position that arrives after the user has picked a city, or deleted all data, is discarded. */
 export async function enableGps(app: AppContext): Promise<GpsResult> {
+  const wasDeleted = watchForDeletion(app);
+  const { recentPlaces } = app.stores.settings.getState();
   if (!(await app.location.requestPermission())) return 'denied';
   app.stores.runtime.setState({ isLocationDenied: false });
   const gpsLocation = await readGpsLocation(app);
-  const isSaved =
-    gpsLocation !== null && (await changeLocation(app, { locationMode: 'gps', gpsLocation }));
+  const wasCityPicked = app.stores.settings.getState().recentPlaces !== recentPlaces;
+  if (!gpsLocation || wasCityPicked || wasDeleted()) return 'unavailable';
+
+  const isSaved = await changeLocation(app, { locationMode: 'gps', gpsLocation });
   return isSaved ? 'located' : 'unavailable';
 }
 
-/** Follows the phone in GPS mode. Never prompts; without a position the last one stays. */
+/**
+ * Follows the phone in GPS mode, and after a move waits for the new location's conditions.
+ * Never prompts; without a position the last one stays.
+ */
 export async function refreshGpsLocation(app: AppContext): Promise<void> {
   const isGpsMode = () => app.stores.settings.getState().locationMode === 'gps';
   if (!isGpsMode()) return;
@@ -67,5 +75,6 @@ export async function refreshGpsLocation(app: AppContext): Promise<void> {
   if (!gpsLocation || wasDeleted() || !isGpsMode()) return;
 
   const previous = app.stores.settings.getState().gpsLocation;
-  if (!previous || hasMoved(previous, gpsLocation)) await changeLocation(app, { gpsLocation });
+  if (previous && !hasMoved(previous, gpsLocation)) return;
+  if (await changeLocation(app, { gpsLocation })) await refreshConditions(app);
 }
