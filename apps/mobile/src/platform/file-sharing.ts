@@ -12,6 +12,6 @@ export interface FileSharing {
   sharePdf(file: { html: string; name: string }): Promise<void>;
   /** Resolves to null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
-  /** Deletes the app's own copies of shared files. */
+  /** Deletes the app's own copies of shared and picked files. */
   deleteSharedFiles(): Promise<void>;
 }

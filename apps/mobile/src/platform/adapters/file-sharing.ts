@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { FileSharing } from '../file-sharing';
 
@@ -39,7 +40,10 @@ export const fileSharing: FileSharing = {
   async pickFile() {
     // No MIME filter: mail and cloud apps often hand a JSON file over under another type.
     const { result: file } = await File.pickFileAsync({ multipleFiles: false });
-    return file && { sizeBytes: file.size, readBytes: () => file.bytes() };
+    if (!file) return null;
+    // iOS returns a copy, which `deleteSharedFiles` must find. Android returns the user's own file.
+    if (Platform.OS === 'ios') await file.move(prepareSharedFile('picked'), { overwrite: true });
+    return { sizeBytes: file.size, readBytes: () => file.bytes() };
   },
   async deleteSharedFiles() {
     const directory = getSharedDirectory();

@@ -7,6 +7,7 @@ import {
 
 import { readJournalRecords, upsertJournalRecords } from '../../db/journal-records';
 import type { AppContext } from '../app-context';
+import { watchForDeletion } from '../current-state';
 import { writeJournal } from '../journal/write-journal';
 import { saveSettings } from '../settings/update-settings';
 
@@ -19,10 +20,11 @@ export function restoreBackup(
   backup: Backup,
   { includesSettings }: { includesSettings: boolean },
 ): Promise<JournalCounts> {
+  const wasDeleted = watchForDeletion(app);
   return writeJournal(app, async (sql) => {
     const records = selectRecordsToRestore(await readJournalRecords(sql), backup);
     await upsertJournalRecords(sql, records);
-    if (includesSettings) await saveSettings(app, backup.settings);
+    if (includesSettings && !wasDeleted()) await saveSettings(app, backup.settings);
     return countJournalRecords(records);
   });
 }

@@ -1,3 +1,4 @@
+import { parseBackup } from '@catkin/core/backup';
 import type { Conditions } from '@catkin/core/conditions';
 import { DEFAULT_SETTINGS } from '@catkin/core/settings';
 import { buildCachedConditions } from '@catkin/core/testing';
@@ -12,6 +13,7 @@ import { openNodeSqlite } from '../../../test/node-sqlite';
 import { readJournalRecords } from '../../db/journal-records';
 import { listCheckIns } from '../../db/journal/check-ins';
 import { grantAiConsent } from '../ai/ai-consent';
+import { restoreBackup } from '../backup/restore-backup';
 import { shareBackup } from '../backup/share-backup';
 import { refreshConditions } from '../conditions/refresh-conditions';
 import { deleteCheckIn, saveCheckIn } from '../journal/check-ins';
@@ -81,6 +83,15 @@ test('a conditions response in flight is discarded', async () => {
 
   expect((await restartApp()).stores.conditions.getState().cache).toEqual([]);
   expect((await app.database.read(readJournalRecords)).snapshots).toEqual([]);
+});
+
+test('a restore in flight leaves no settings', async () => {
+  const { app, restartApp } = await createTestApp();
+  const backup = parseBackup(readFormat1Sample('backup.json'));
+
+  await Promise.all([restoreBackup(app, backup, { includesSettings: true }), deleteAllData(app)]);
+
+  expect((await restartApp()).stores.settings.getState()).toEqual(DEFAULT_SETTINGS);
 });
 
 test('an Undo from before the deletion restores nothing', async () => {
