@@ -19,6 +19,10 @@ export function addMonths(localDate: LocalDate, monthCount: number): LocalDate {
   return dayjs.utc(localDate).add(monthCount, 'month').format('YYYY-MM-DD');
 }
 
+export function getMonthStartDate(localDate: LocalDate): LocalDate {
+  return `${localDate.slice(0, 7)}-01`;
+}
+
 /** Negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
   return dayjs.utc(endDate).diff(dayjs.utc(startDate), 'day');

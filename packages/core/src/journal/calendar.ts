@@ -1,10 +1,17 @@
-import { addDays, addMonths, getWeekdayIndex, listDates, type LocalDate } from '../dates';
+import {
+  addDays,
+  addMonths,
+  getMonthStartDate,
+  getWeekdayIndex,
+  listDates,
+  type LocalDate,
+} from '../dates';
 
 const DAYS_PER_WEEK = 7;
 
 /** The first and last date of the month that contains `localDate`. */
 export function getMonthRange(localDate: LocalDate) {
-  const startDate = `${localDate.slice(0, 7)}-01`;
+  const startDate = getMonthStartDate(localDate);
   return { startDate, endDate: addDays(addMonths(startDate, 1), -1) };
 }
 

@@ -5,19 +5,20 @@ import {
   type DailySnapshot,
 } from '../conditions';
 import { getInstantAt, getLocalDate } from '../dates';
+import { hasPollenData } from '../forecast';
 import type { Allergen } from '../pollen';
 
 const MIDDAY = '12:00';
 
 /** 0 for missing pollen, 1 for an estimate, 2 for a reported value. */
-function getPollenRank({ byType, estimated }: DailySnapshot): number {
-  if (Object.values(byType).every((upi) => upi === null)) return 0;
-  return estimated ? 1 : 2;
+function getPollenRank(snapshot: DailySnapshot): number {
+  if (!hasPollenData(snapshot)) return 0;
+  return snapshot.estimated ? 1 : 2;
 }
 
 function hasData(snapshot: DailySnapshot): boolean {
   const { aqi, weather } = snapshot;
-  return getPollenRank(snapshot) > 0 || aqi.overall !== null || weather.humidity !== null;
+  return hasPollenData(snapshot) || aqi.overall !== null || weather.humidity !== null;
 }
 
 /** A midday snapshot of each date that `cached` covers and that ended before `nowMs`. */

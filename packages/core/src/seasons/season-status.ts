@@ -1,8 +1,8 @@
 import type { ConditionsSnapshot } from '../conditions';
-import { addMonths, countDaysBetween, type LocalDate } from '../dates';
+import { addMonths, countDaysBetween, getMonthStartDate, type LocalDate } from '../dates';
 import { isPlant, type Plant, type PollenLevels, type PollenType } from '../pollen';
 import { findTypicalSeason, getMonth, isWithinSeason, type Season } from './typical-seasons';
-import { getMonthStartDate, MONTH_COUNT } from './year-position';
+import { MONTH_COUNT } from './year-position';
 
 export interface SeasonCountdown {
   boundary: 'start' | 'end';

@@ -1,4 +1,4 @@
-import { addMonths, countDaysBetween, type LocalDate } from '../dates';
+import { addMonths, countDaysBetween, getMonthStartDate, type LocalDate } from '../dates';
 import { getMonth, type Season } from './typical-seasons';
 
 export const MONTH_COUNT = 12;
@@ -7,10 +7,6 @@ export const MONTH_COUNT = 12;
 interface YearSpan {
   start: number;
   end: number;
-}
-
-export function getMonthStartDate(localDate: LocalDate): LocalDate {
-  return `${localDate.slice(0, 7)}-01`;
 }
 
 /** The position of `localDate` in its year, in [0, 1). */

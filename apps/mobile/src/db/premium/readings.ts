@@ -2,20 +2,22 @@ import { readingSchema, type Reading, type ReadingKind } from '@catkin/core/ai';
 import type { LocalDate } from '@catkin/core/dates';
 
 import type { SqliteConnection } from '../../platform/storage';
+import { selectRows } from '../journal/rows';
 
 /** Newest first. */
-export async function listReadings(
+export function listReadings(
   sql: SqliteConnection,
   kind: ReadingKind,
   localDate: LocalDate,
 ): Promise<Reading[]> {
-  const rows = await sql.getAll(
+  return selectRows(
+    sql,
+    readingSchema,
     `SELECT id, local_date AS localDate, kind, text, created_at AS createdAt,
        location_label AS locationLabel, context_key AS contextKey
      FROM readings WHERE kind = ? AND local_date = ? ORDER BY rowid DESC`,
     [kind, localDate],
   );
-  return readingSchema.array().parse(rows);
 }
 
 export function insertReading(sql: SqliteConnection, reading: Reading): Promise<void> {

@@ -2,7 +2,6 @@ import { NO_ALERTS } from '@catkin/core/settings';
 
 import { requestAlertPermission } from '../alerts/alert-permission';
 import type { AppContext } from '../app-context';
-import { reportFailure } from '../snackbar';
 import { updateSettings } from './update-settings';
 
 /** A denied permission keeps the alert choices; Settings then shows how to allow them. */
@@ -10,12 +9,7 @@ export async function finishOnboarding(
   app: AppContext,
   { enablesAlerts }: { enablesAlerts: boolean },
 ): Promise<void> {
-  if (enablesAlerts)
-    await reportFailure(
-      app,
-      requestAlertPermission(app),
-      "Couldn't turn on alerts. You can try again in Settings.",
-    );
+  if (enablesAlerts) await requestAlertPermission(app);
   await updateSettings(
     app,
     enablesAlerts ? { onboarded: true } : { onboarded: true, alerts: NO_ALERTS },
