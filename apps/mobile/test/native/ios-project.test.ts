@@ -1,5 +1,9 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { expect, test } from 'vitest';
 
+import { PROJECT_DIRECTORY } from '../example-environment';
 import { listMatches, setUpPrebuild } from './run-expo';
 
 const APP_GROUP = 'group.app.catkin.mobile';
@@ -26,6 +30,17 @@ test.each(['Catkin', 'ExpoWidgetsTarget'])('%s is in the shared app group', asyn
   const entitlements = await readProjectFile(`${target}/${target}.entitlements`);
 
   expect(readArray(entitlements, 'com.apple.security.application-groups')).toEqual([APP_GROUP]);
+});
+
+test('the backup exclusion reads the Info.plist key that names the app group', async () => {
+  const sourcePath = 'modules/backup-exclusion/ios/BackupExclusionModule.swift';
+  const source = readFileSync(join(PROJECT_DIRECTORY, sourcePath), 'utf8');
+  const [key] = listMatches(source, /forInfoDictionaryKey: "(.+?)"/g);
+
+  const infoPlist = await readProjectFile('Catkin/Info.plist');
+
+  const pattern = new RegExp(`<key>${key}</key>\\s*<string>(.+?)</string>`, 'g');
+  expect(listMatches(infoPlist, pattern)).toEqual([APP_GROUP]);
 });
 
 test('the app asks only to read health data and for location while in use', async () => {
