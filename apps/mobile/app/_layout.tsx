@@ -6,6 +6,21 @@ import { Snackbar } from '../src/components/ui/feedback/Snackbar';
 import { useSetting } from '../src/hooks/use-settings';
 import { useColors } from '../src/hooks/use-theme';
 
+/** A screen opened by a link or an alert has the tabs behind it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+const ONBOARDED_ROUTE_NAMES = [
+  '(tabs)',
+  'about-data',
+  'air',
+  'alerts',
+  'allergens',
+  'check-in',
+  'location',
+  'pollen',
+  'privacy',
+];
+
 export default function RootLayout() {
   const isOnboarded = useSetting('onboarded');
   const backgroundColor = useColors().page;
@@ -13,7 +28,9 @@ export default function RootLayout() {
     <>
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}>
         <Stack.Protected guard={isOnboarded}>
-          <Stack.Screen name="(main)" />
+          {ONBOARDED_ROUTE_NAMES.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
         </Stack.Protected>
         <Stack.Protected guard={!isOnboarded}>
           <Stack.Screen name="onboarding" />

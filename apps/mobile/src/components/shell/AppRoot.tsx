@@ -4,7 +4,7 @@ import { WorkSans_700Bold } from '@expo-google-fonts/work-sans/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { useApp } from '../../hooks/use-app';
@@ -23,6 +23,8 @@ export function AppRoot({ children }: { children: ReactNode }) {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const isVisible = (areFontsLoaded || fontError !== null) && loadStatus !== 'loading';
   const isRunning = isVisible && loadStatus === 'ready';
+  // Deferred, so that synchronization starts after the first screen is on display.
+  const hasPainted = useDeferredValue(isRunning);
 
   useEffect(() => {
     void loadApp(app);
@@ -32,7 +34,7 @@ export function AppRoot({ children }: { children: ReactNode }) {
     if (isVisible) hideSplashScreen();
   }, [isVisible]);
 
-  useEffect(() => (isRunning ? startApp(app) : undefined), [app, isRunning]);
+  useEffect(() => (hasPainted ? startApp(app) : undefined), [app, hasPainted]);
 
   if (!isVisible) return null;
   return (

@@ -8,6 +8,7 @@ import { MorningReadingCard } from '../ai/MorningReadingCard';
 import { CheckInCard } from '../check-in/CheckInCard';
 import { ConditionsPlaceholder } from '../conditions/ConditionsPlaceholder';
 import { DataCredit } from '../conditions/DataCredit';
+import { Deferred } from '../ui/screen/Deferred';
 import { Screen } from '../ui/screen/Screen';
 import { DetailsColumn, type DetailsTopic } from './DetailsColumn';
 import { GlanceCard } from './GlanceCard';
@@ -45,14 +46,14 @@ export function TodayScreen() {
         )}
         <CheckInCard />
         {snapshot && !isGlance && (
-          <>
+          <Deferred>
             <OutdoorCards snapshot={snapshot} />
             <PollenSummaryCard snapshot={snapshot} onPress={() => openDetails('pollen')} />
             <AirSummaryCard snapshot={snapshot} onPress={() => openDetails('air')} />
             <MorningReadingCard snapshot={snapshot} />
-          </>
+          </Deferred>
         )}
-        {snapshot && <DataCredit />}
+        <Deferred>{snapshot && <DataCredit />}</Deferred>
       </Screen>
       {snapshot && layoutMode === 'twoColumn' && (
         <DetailsColumn snapshot={snapshot} topic={topic} onChangeTopic={setTopic} />

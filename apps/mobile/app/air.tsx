@@ -1,4 +1,4 @@
-import { AirScreen } from '../../src/components/air/AirScreen';
+import { AirScreen } from '../src/components/air/AirScreen';
 
 export default function AirRoute() {
   return <AirScreen />;

@@ -1,5 +1,0 @@
-import { ForecastScreen } from '../../../src/components/forecast/ForecastScreen';
-
-export default function ForecastRoute() {
-  return <ForecastScreen />;
-}

@@ -1,5 +1,0 @@
-import { JournalScreen } from '../../../src/components/journal/JournalScreen';
-
-export default function JournalRoute() {
-  return <JournalScreen />;
-}

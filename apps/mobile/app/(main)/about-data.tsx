@@ -1,5 +1,0 @@
-import { AboutDataScreen } from '../../src/components/settings/documents/AboutDataScreen';
-
-export default function AboutDataRoute() {
-  return <AboutDataScreen />;
-}

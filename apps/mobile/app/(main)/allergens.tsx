@@ -1,1 +1,0 @@
-export { AllergensScreen as default } from '../../src/components/allergens/AllergensScreen';

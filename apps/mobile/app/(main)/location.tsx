@@ -1,1 +1,0 @@
-export { LocationScreen as default } from '../../src/components/location/LocationScreen';

@@ -1,5 +1,0 @@
-import { PrivacyScreen } from '../../src/components/settings/documents/PrivacyScreen';
-
-export default function PrivacyRoute() {
-  return <PrivacyScreen />;
-}

@@ -1,0 +1,5 @@
+import { PollenScreen } from '../src/components/pollen/PollenScreen';
+
+export default function PollenRoute() {
+  return <PollenScreen />;
+}

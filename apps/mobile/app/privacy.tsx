@@ -1,0 +1,5 @@
+import { PrivacyScreen } from '../src/components/settings/documents/PrivacyScreen';
+
+export default function PrivacyRoute() {
+  return <PrivacyScreen />;
+}
