@@ -160,6 +160,8 @@ test('a first launch offline shows typical seasons until the network returns', a
 });
 
 for (const [path, testId] of Object.entries({
+  '/': 'check-in-card',
+  '/settings': 'settings-privacy',
   '/pollen': 'foods',
   '/air': 'hourly-aqi',
   '/forecast': 'map-user-state',

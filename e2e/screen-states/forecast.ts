@@ -1,16 +1,5 @@
-import type { Page } from '@playwright/test';
-
-import type { AppDriver, LaunchOptions } from '../fixtures/app-driver';
-import type { ScreenStates } from './screen-state';
-
-/** Launches with `options`, presses the controls in `pressedIds`, then waits for `testId`. */
-function openState(options: LaunchOptions, testId: string, ...pressedIds: string[]) {
-  return async (app: AppDriver, page: Page) => {
-    await app.launch(options);
-    for (const pressedId of pressedIds) await page.getByTestId(pressedId).click();
-    await page.getByTestId(testId).waitFor();
-  };
-}
+import type { LaunchOptions } from '../fixtures/app-driver';
+import { openState, type ScreenStates } from './screen-state';
 
 const GRASS_AND_OAK: LaunchOptions = { settings: { allergens: ['grass', 'oak'] } };
 const STALE: LaunchOptions = { fakes: { network: { apiMode: 'stale' } } };
@@ -24,6 +13,7 @@ export const FORECAST_STATES: ScreenStates = {
   ),
   'pollen-stale': openState({ path: '/pollen', ...STALE }, 'pollen-levels', 'foods-toggle'),
   'pollen-not-covered': openState({ path: '/pollen', city: 'reykjavik' }, 'pollen-missing'),
+  'pollen-loading': openState({ path: '/pollen', ...SLOW }, 'pollen-screen'),
   air: openState({ path: '/air', city: 'newYork' }, 'aqi-hero'),
   'air-smoke': openState({ path: '/air', city: 'sacramento' }, 'aqi-hero'),
   'air-stale': openState({ path: '/air', ...STALE }, 'aqi-hero'),
@@ -35,6 +25,7 @@ export const FORECAST_STATES: ScreenStates = {
     'map-user-state',
     'outlook-day-2027-04-13',
   ),
+  'forecast-loading': openState({ path: '/forecast', ...SLOW }, 'forecast-screen'),
   'forecast-stale': openState({ path: '/forecast', ...STALE }, 'map-user-state'),
   'forecast-not-covered': openState({ path: '/forecast', city: 'reykjavik' }, 'map-list-open'),
   'forecast-offline': openState({ path: '/forecast', ...OFFLINE }, 'map-user-state'),

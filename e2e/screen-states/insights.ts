@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { AppDriver, LaunchOptions } from '../fixtures/app-driver';
 import { PREMIUM_FAKES } from '../fixtures/premium';
-import type { ScreenStates } from './screen-state';
+import { openState, type ScreenStates } from './screen-state';
 
 async function openInsights(app: AppDriver, page: Page, dayCount: number, options: LaunchOptions) {
   await app.launch({ path: '/insights', ...options });
@@ -11,6 +11,10 @@ async function openInsights(app: AppDriver, page: Page, dayCount: number, option
 }
 
 export const INSIGHTS_STATES: ScreenStates = {
+  'insights-unreadable': openState(
+    { path: '/insights', fakes: { disk: { mode: 'unreadable' } } },
+    'insights-error',
+  ),
   'insights-locked': (app, page) => openInsights(app, page, 10, {}),
   async 'insights-health-denied'(app, page) {
     await openInsights(app, page, 10, { fakes: { ...PREMIUM_FAKES, health: { mode: 'denied' } } });

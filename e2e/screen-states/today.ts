@@ -1,22 +1,9 @@
-import type { Page } from '@playwright/test';
+import type { LaunchOptions } from '../fixtures/app-driver';
+import { openState, type ScreenStates } from './screen-state';
 
-import type { AppDriver, LaunchOptions } from '../fixtures/app-driver';
-import type { ScreenStates } from './screen-state';
-
-function openToday(options: LaunchOptions, testId = 'grade-hero') {
-  return async (app: AppDriver, page: Page) => {
-    await app.launch(options);
-    await page.getByTestId(testId).waitFor();
-  };
-}
-
-function openGradeSheet(options: LaunchOptions) {
-  return async (app: AppDriver, page: Page) => {
-    await app.launch(options);
-    await page.getByTestId('grade-explain').click();
-    await page.getByTestId('grade-sheet').waitFor();
-  };
-}
+const openToday = (options: LaunchOptions) => openState(options, 'grade-hero');
+const openGradeSheet = (options: LaunchOptions) =>
+  openState(options, 'grade-sheet', 'grade-explain');
 
 export const TODAY_STATES: ScreenStates = {
   'today-high-pollen': openToday({ settings: { allergens: ['grass', 'oak'] } }),
@@ -25,8 +12,8 @@ export const TODAY_STATES: ScreenStates = {
   'today-unhealthy-air': openToday({ city: 'sacramento' }),
   'today-no-coverage': openToday({ city: 'reykjavik' }),
   'today-source-missing': openToday({ city: 'denver' }),
-  'today-loading': openToday({ fakes: { network: { apiMode: 'slow' } } }, 'grade-loading'),
-  'today-first-launch-offline': openToday(
+  'today-loading': openState({ fakes: { network: { apiMode: 'slow' } } }, 'grade-loading'),
+  'today-first-launch-offline': openState(
     { fakes: { network: { isOnline: false } } },
     'conditions-error',
   ),
@@ -38,8 +25,8 @@ export const TODAY_STATES: ScreenStates = {
   },
   'today-grade-sheet': openGradeSheet({ city: 'atlanta', settings: { allergens: ['oak'] } }),
   'today-grade-sheet-incomplete': openGradeSheet({ city: 'denver' }),
-  allergens: openToday({ path: '/allergens' }, 'allergen-oak'),
-  location: openToday({ path: '/location' }, 'recent-city'),
+  allergens: openState({ path: '/allergens' }, 'allergen-oak'),
+  location: openState({ path: '/location' }, 'recent-city'),
   'location-no-match': async (app, page) => {
     await app.launch({ path: '/location' });
     await page.getByTestId('city-search').fill('Qqqq');

@@ -6,6 +6,7 @@ import { parseEnv } from 'node:util';
 
 import { z } from 'zod';
 
+import { printResults } from '../bench/measure';
 import { runExpoExport } from '../expo-export';
 import { findDevelopmentSources } from './development-sources';
 
@@ -25,11 +26,11 @@ async function readJson(path: string): Promise<unknown> {
   return JSON.parse(await readFile(join(outputDirectory, path), 'utf8'));
 }
 
-async function formatTotalSize(paths: string[]): Promise<string> {
+async function measureSizeMb(paths: string[]): Promise<number> {
   const stats = await Promise.all(
     [...new Set(paths)].map((path) => stat(join(outputDirectory, path))),
   );
-  return `${(stats.reduce((total, { size }) => total + size, 0) / 1e6).toFixed(2)} MB`;
+  return stats.reduce((total, { size }) => total + size, 0) / 1e6;
 }
 
 async function checkPlatform(
@@ -41,12 +42,13 @@ async function checkPlatform(
     console.error(`The ${platform} bundle contains development code: ${source}`);
     process.exitCode = 1;
   }
-  const assetPaths = assets.map((asset) => asset.path);
-  console.log(
-    `${platform}: ${await formatTotalSize([bundle, ...assetPaths])}`,
-    `(bytecode ${await formatTotalSize([bundle])}, assets ${await formatTotalSize(assetPaths)},`,
-    `${sources.length} sources)`,
-  );
+  const bytecodeMb = await measureSizeMb([bundle]);
+  const assetsMb = await measureSizeMb(assets.map((asset) => asset.path));
+  printResults(`Export for ${platform} (${sources.length} sources)`, [
+    { name: 'Bytecode', value: bytecodeMb, unit: 'MB' },
+    { name: 'Assets', value: assetsMb, unit: 'MB' },
+    { name: 'Total', value: bytecodeMb + assetsMb, target: 9, unit: 'MB' },
+  ]);
 }
 
 try {

@@ -14,11 +14,18 @@ import 'zod';
 import 'zustand';
 
 import { WorkSans_400Regular } from '@expo-google-fonts/work-sans/400Regular';
+import { WorkSans_600SemiBold } from '@expo-google-fonts/work-sans/600SemiBold';
+import { WorkSans_700Bold } from '@expo-google-fonts/work-sans/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { Text } from 'react-native';
 
 export default function BaselineRoute() {
-  const [areFontsLoaded] = useFonts({ WorkSans_400Regular, ...Ionicons.font });
+  const [areFontsLoaded] = useFonts({
+    WorkSans_400Regular,
+    WorkSans_600SemiBold,
+    WorkSans_700Bold,
+    ...Ionicons.font,
+  });
   return areFontsLoaded ? <Text testID="baseline">Baseline</Text> : null;
 }

@@ -15,8 +15,8 @@ test.each([
     { upi: { grass: 5 }, aqi: 101 },
     'veryHigh',
   ],
-  ['grey without a grade', { upi: null }, 'none'],
-  ['grey when stale', { nowMs: TEST_NOW_MS + 25 * HOUR_MS }, 'none'],
+  ['gray without a grade', { upi: null }, 'none'],
+  ['gray when stale', { nowMs: TEST_NOW_MS + 25 * HOUR_MS }, 'none'],
 ])('a snapshot has %s', (_, options, expected) => {
   expect(getSnapshotTone(buildTestSnapshot(options))).toBe(expected);
 });

@@ -53,7 +53,7 @@ export function getAqiTone(aqi: number | null): Tone {
   return aqi === null ? 'none' : AQI_TONES[getAqiCategory(aqi)];
 }
 
-/** The grade's tone, or the AQI's when the air is unhealthy and worse. Grey when stale. */
+/** The grade's tone, or the AQI's when the air is unhealthy and worse. Gray when stale. */
 export function getSnapshotTone({ stale, grade, aqi }: ConditionsSnapshot): Tone {
   if (stale) return 'none';
   const gradeTone = getGradeTone(grade);

@@ -19,7 +19,8 @@ export function defineStoredValue<T>(
   return {
     async read(storage) {
       const text = await storage.getItem(key);
-      return text === null ? null : documentSchema.parse(JSON.parse(text)).value;
+      // A document is parsed once per launch, so compiling its schema would cost more than it saves.
+      return text === null ? null : documentSchema.parse(JSON.parse(text), { jitless: true }).value;
     },
     write: (storage, value) => storage.setItem(key, JSON.stringify({ version, value })),
     remove: (storage) => storage.removeItem(key),

@@ -34,7 +34,7 @@ function describeWeather({ weather }: ConditionsSnapshot): string | null {
   return phrases.length > 0 ? `Expect ${joinWords(phrases)}.` : null;
 }
 
-function giveAdvice(snapshot: ConditionsSnapshot): string {
+function formatAdvice(snapshot: ConditionsSnapshot): string {
   const upi = snapshot.topAllergen?.upi ?? 0;
   const missingParts = listMissingParts(snapshot);
   if (isUnhealthyAqi(snapshot.aqi.overall)) return 'Keep the windows shut and time outside short.';
@@ -56,7 +56,7 @@ export function formatStandardReading(snapshot: ConditionsSnapshot): string {
     describePollen(snapshot),
     describeAir(snapshot),
     describeWeather(snapshot),
-    giveAdvice(snapshot),
+    formatAdvice(snapshot),
   ]
     .filter((sentence) => sentence !== null)
     .join(' ');

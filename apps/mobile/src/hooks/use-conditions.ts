@@ -51,12 +51,12 @@ export function usePullToRefresh() {
   const app = useApp();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refresh() {
+  async function handleRefresh() {
     setIsRefreshing(true);
     const result = await refreshConditions(app, 'retry');
     setIsRefreshing(false);
     if (result === 'upToDate') showSnackbar(app, { text: 'Up to date' });
   }
 
-  return { isRefreshing, onRefresh: () => void refresh() };
+  return { isRefreshing, onRefresh: () => void handleRefresh() };
 }

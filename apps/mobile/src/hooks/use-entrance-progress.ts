@@ -13,16 +13,17 @@ export function useEntranceProgress(isAnimated: boolean): number {
     if (!isAnimated) return;
     let isMounted = true;
 
-    function advance(startMs: number, frameMs: number) {
+    function advanceProgress(startMs: number, frameMs: number) {
       if (!isMounted) return;
       const elapsed = Math.min((frameMs - startMs) / ENTRANCE_DURATION_MS, 1);
       setProgress(easeOut(elapsed));
-      if (elapsed < 1) requestAnimationFrame((nextFrameMs) => advance(startMs, nextFrameMs));
+      if (elapsed < 1)
+        requestAnimationFrame((nextFrameMs) => advanceProgress(startMs, nextFrameMs));
     }
 
     void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
       if (isReduced) setProgress(1);
-      else requestAnimationFrame((frameMs) => advance(frameMs, frameMs));
+      else requestAnimationFrame((frameMs) => advanceProgress(frameMs, frameMs));
     });
     return () => {
       isMounted = false;

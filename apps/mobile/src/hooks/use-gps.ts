@@ -10,7 +10,7 @@ export function useGps(onLocated: () => void) {
   const app = useApp();
   const [status, setStatus] = useState<GpsResult | 'idle' | 'locating'>('idle');
 
-  async function locate() {
+  async function requestPosition() {
     if (status === 'locating') return;
     setStatus('locating');
     setStatus(await enableGps(app));
@@ -25,6 +25,6 @@ export function useGps(onLocated: () => void) {
   return {
     isLocating: status === 'locating',
     failure: status === 'denied' || status === 'unavailable' ? status : null,
-    locate: () => void locate(),
+    requestPosition: () => void requestPosition(),
   };
 }

@@ -9,14 +9,14 @@ export function hideSnackbar(app: AppContext): void {
   app.stores.snackbar.setState({ message: null });
 }
 
-/** Shows `failureText` when `work` rejects. Resolves to whether `work` succeeded. */
+/** Shows `failureText` when `operation` rejects. Resolves to whether `operation` succeeded. */
 export async function reportFailure(
   app: AppContext,
-  work: Promise<unknown>,
+  operation: Promise<unknown>,
   failureText: string,
 ): Promise<boolean> {
   try {
-    await work;
+    await operation;
     return true;
   } catch (error) {
     console.warn(failureText, error);

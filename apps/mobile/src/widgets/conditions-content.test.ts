@@ -60,7 +60,7 @@ test('a best time with rain has its caution in the tile and stays off the Lock S
   expect(content.footnote).toBe('AQI 40 · Good');
 });
 
-test("from 20:00 the best time is labelled as tomorrow's", () => {
+test("from 20:00 the best time is labeled as tomorrow's", () => {
   const content = buildContent({ nowMs: TEST_NOW_MS + 10 * HOUR_MS });
 
   expect(content.tiles[0]).toMatchObject({ label: 'Best time tomorrow', value: '6–8 AM' });
@@ -78,7 +78,7 @@ test('conditions received before midnight are marked as from yesterday', () => {
   );
 });
 
-test('no snapshot gives a grey placeholder', () => {
+test('no snapshot gives a gray placeholder', () => {
   const content = buildConditionsContent(null, PREFERENCES);
 
   expect(content).toMatchObject({ letter: '–', headline: 'No reading yet' });

@@ -4,7 +4,7 @@ import { getWidgetColors } from './widget-colors';
 
 type PlaceholderText = Pick<WidgetContent, 'headline' | 'shortHeadline' | 'detail' | 'spokenText'>;
 
-/** Grey content without a grade, a date or check-in buttons. */
+/** Gray content without a grade, a date or check-in buttons. */
 export function buildPlaceholderContent(text: PlaceholderText): WidgetContent {
   return {
     ...text,

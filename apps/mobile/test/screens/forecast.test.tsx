@@ -92,7 +92,7 @@ describe('the five-day strip', () => {
 });
 
 describe('the map', () => {
-  test('shows labelled typical seasons when the request fails', async () => {
+  test('shows labeled typical seasons when the request fails', async () => {
     await renderForecast(buildCachedConditions());
 
     expect(screen.getByText('Typical seasons in April, not live readings')).toBeOnTheScreen();

@@ -95,7 +95,7 @@ test('a negative amount gets a message at the field', async () => {
   expect(await screen.findByText("The amount can't be negative.")).toBeOnTheScreen();
 });
 
-test('labelled buttons reorder the items', async () => {
+test('labeled buttons reorder the items', async () => {
   const { app } = await createTestApp();
   await renderRoutine(app, ['Tablet', 'Spray']);
   await fireEvent.press(screen.getByTestId('routine-edit'));

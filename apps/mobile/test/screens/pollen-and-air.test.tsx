@@ -56,7 +56,7 @@ test('Air shows a missing pollutant as missing, not as 0', async () => {
   expect(screen.getByTestId('pollutant-o3')).toHaveTextContent('OzoneNo data–');
 });
 
-test('Air shows a stale reading in grey under its own date', async () => {
+test('Air shows a stale reading in gray under its own date', async () => {
   const { app } = await createTestApp({ nowMs: TEST_NOW_MS + 26 * HOUR_MS });
 
   await renderRoute(app, '/air');

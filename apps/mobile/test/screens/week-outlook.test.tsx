@@ -39,7 +39,7 @@ test('days above the limit are flagged, and a day equal to it reads "At your lim
   expect(screen.getByTestId('outlook-limit-line')).toBeOnTheScreen();
 });
 
-test('estimated days are labelled', async () => {
+test('estimated days are labeled', async () => {
   await renderOutlook([4, 5, 3, 1, 2, 2, 2]);
 
   expect(await screen.findByText('Sunday and Monday are estimates.')).toBeOnTheScreen();

@@ -189,7 +189,7 @@ func TestDisconnectDoesNotCancelTheSharedFetch(t *testing.T) {
 	ctx, disconnect := context.WithCancel(t.Context())
 	requestErr := make(chan error, 1)
 	go func() {
-		_, err := exchange(ctx, api.apiURL, request{path: austinPath})
+		_, err := sendValidatedRequest(ctx, api.apiURL, request{path: austinPath})
 		requestErr <- err
 	}()
 	env.waitForConditionsCalls()

@@ -57,8 +57,8 @@ type response struct {
 	body   []byte
 }
 
-// exchange sends one request, and returns an error if the response does not match openapi.yaml.
-func exchange(ctx context.Context, baseURL string, outgoing request) (response, error) {
+// sendValidatedRequest sends one request, and returns an error if the response does not match openapi.yaml.
+func sendValidatedRequest(ctx context.Context, baseURL string, outgoing request) (response, error) {
 	method := http.MethodGet
 	if outgoing.body != "" {
 		method = http.MethodPost
@@ -105,7 +105,7 @@ func validateResponse(ctx context.Context, httpRequest *http.Request, received r
 
 func (r *replica) send(outgoing request) response {
 	r.t.Helper()
-	received, err := exchange(r.t.Context(), r.apiURL, outgoing)
+	received, err := sendValidatedRequest(r.t.Context(), r.apiURL, outgoing)
 	require.NoError(r.t, err)
 	return received
 }
@@ -134,7 +134,7 @@ func (r *replica) getStatuses(path string) string {
 
 func (r *replica) getMetrics() string {
 	r.t.Helper()
-	received, err := exchange(r.t.Context(), r.metricsURL, request{path: "/metrics"})
+	received, err := sendValidatedRequest(r.t.Context(), r.metricsURL, request{path: "/metrics"})
 	require.NoError(r.t, err)
 	return string(received.body)
 }

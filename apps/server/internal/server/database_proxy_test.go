@@ -42,7 +42,7 @@ func (e *environment) startDatabaseProxy() *databaseProxy {
 			if err != nil {
 				return
 			}
-			go proxy.forward(t.Context(), client, target)
+			go proxy.forwardConnection(t.Context(), client, target)
 		}
 	}()
 	return proxy
@@ -59,16 +59,16 @@ func (p *databaseProxy) setDown(isDown bool) {
 	p.connections = nil
 }
 
-func (p *databaseProxy) register(client net.Conn) (isAccepted bool) {
+func (p *databaseProxy) registerConnection(client net.Conn) (isAccepted bool) {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
 	p.connections = append(p.connections, client)
 	return !p.isDown
 }
 
-func (p *databaseProxy) forward(ctx context.Context, client net.Conn, target *pgconn.Config) {
+func (p *databaseProxy) forwardConnection(ctx context.Context, client net.Conn, target *pgconn.Config) {
 	defer client.Close()
-	if !p.register(client) {
+	if !p.registerConnection(client) {
 		return
 	}
 	network, address := pgconn.NetworkAddress(target.Host, target.Port)

@@ -11,7 +11,7 @@ export function createFakeVoice(clock: Clock) {
     answers: [],
     queuedCheckIns: [],
   }));
-  const { queue, enqueue } = createFakeCheckInQueue(state, clock);
+  const { queue, enqueueCheckIn } = createFakeCheckInQueue(state, clock);
   const listeners: (() => void)[] = [];
   const assistant: VoiceAssistant = {
     ...queue,
@@ -26,7 +26,7 @@ export function createFakeVoice(clock: Clock) {
 
   function checkIn(feeling: Feeling): void {
     if (getAnswer() === null) return;
-    enqueue(feeling);
+    enqueueCheckIn(feeling);
     listeners.forEach((listener) => listener());
   }
 

@@ -12,7 +12,7 @@ export function createFakeWidgets(clock: Clock) {
     entries: [],
     queuedCheckIns: [],
   }));
-  const { queue, enqueue } = createFakeCheckInQueue(state, clock);
+  const { queue, enqueueCheckIn } = createFakeCheckInQueue(state, clock);
   const host: WidgetHost = {
     ...queue,
     setTimeline: async (entries) => state.setState({ entries }),
@@ -23,15 +23,20 @@ export function createFakeWidgets(clock: Clock) {
     return entries[findCurrentIndex(entries, clock.getNowMs())];
   }
 
-  function tap(feeling: Feeling): void {
+  function tapFeeling(feeling: Feeling): void {
     const pressedEntry = getCurrentEntry();
     state.setState(({ entries }) => ({
       entries: entries.map((entry) =>
         entry === pressedEntry ? { ...entry, content: { ...entry.content, feeling } } : entry,
       ),
     }));
-    enqueue(feeling);
+    enqueueCheckIn(feeling);
   }
 
-  return { ...host, state, tap, getContent: () => getCurrentEntry()?.content ?? SETUP_CONTENT };
+  return {
+    ...host,
+    state,
+    tapFeeling,
+    getContent: () => getCurrentEntry()?.content ?? SETUP_CONTENT,
+  };
 }

@@ -19,13 +19,13 @@ export function createFakeCheckInQueue(store: QueueStore, clock: Clock) {
       store.setState({ queuedCheckIns: getQueue().filter(({ id }) => !ids.includes(id)) }),
   };
 
-  function enqueue(feeling: Feeling): void {
+  function enqueueCheckIn(feeling: Feeling): void {
     const tappedAtMs = clock.getNowMs();
     const checkIn = { id: String(tappedAtMs), feeling, tappedAtMs };
     store.setState({ queuedCheckIns: [...getQueue(), checkIn] });
   }
 
-  return { queue, enqueue };
+  return { queue, enqueueCheckIn };
 }
 
 /** The index of the entry that is in effect at `nowMs`. */

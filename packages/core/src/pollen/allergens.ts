@@ -43,7 +43,7 @@ export function getPollenType(allergen: Allergen): PollenType {
 export function toggleAllergen(selection: readonly Allergen[], allergen: Allergen): Allergen[] {
   if (selection.includes(allergen)) return selection.filter((other) => other !== allergen);
   const type = getPollenType(allergen);
-  const overlaps = (other: Allergen) =>
+  const overlapsAllergen = (other: Allergen) =>
     allergen === type ? getPollenType(other) === type : other === type;
-  return [...selection.filter((other) => !overlaps(other)), allergen];
+  return [...selection.filter((other) => !overlapsAllergen(other)), allergen];
 }

@@ -29,10 +29,10 @@ export function AiConsentSheet() {
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const healthConnected = useSetting('healthConnected');
   const { summary, isLoading } = useSummaryPreview(healthConnected);
-  const close = () => sheetRef.current?.close();
+  const closeSheet = () => sheetRef.current?.close();
 
-  function agree(health: AiConsent['health']) {
-    grantAiConsent(app, { health }).then(close, (error: unknown) => {
+  function grantConsent(health: AiConsent['health']) {
+    grantAiConsent(app, { health }).then(closeSheet, (error: unknown) => {
       console.warn('AI consent could not be stored', error);
       setHasSaveFailed(true);
     });
@@ -59,7 +59,7 @@ export function AiConsentSheet() {
       <Column gap="sm">
         <Button
           label={healthConnected ? 'Agree, with health data' : 'Agree and turn on'}
-          onPress={() => agree(healthConnected ? 'allowed' : 'unasked')}
+          onPress={() => grantConsent(healthConnected ? 'allowed' : 'unasked')}
           isDisabled={isLoading}
           testID="ai-consent-agree"
         />
@@ -67,11 +67,11 @@ export function AiConsentSheet() {
           <Button
             label="Agree, without health data"
             variant="secondary"
-            onPress={() => agree('declined')}
+            onPress={() => grantConsent('declined')}
             testID="ai-consent-without-health"
           />
         )}
-        <Button label="Not now" variant="plain" onPress={close} testID="ai-consent-decline" />
+        <Button label="Not now" variant="plain" onPress={closeSheet} testID="ai-consent-decline" />
       </Column>
     </Sheet>
   );

@@ -15,11 +15,11 @@ function getHint(isPremium: boolean, isConnected: boolean): string {
 export function HealthSettingsGroup() {
   const app = useApp();
   const isPremium = useIsPremium();
-  const { isConnected, isReading, problem, connect } = useHealthConnection();
+  const { isConnected, isReading, problem, connectSource } = useHealthConnection();
 
   function handleChange(isOn: boolean) {
     if (isReading) return;
-    if (isOn) connect();
+    if (isOn) connectSource();
     else void disconnectHealth(app);
   }
 

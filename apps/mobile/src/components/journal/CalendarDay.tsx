@@ -1,5 +1,6 @@
 import { formatLocalDate, type LocalDate } from '@catkin/core/dates';
 import type { Feeling } from '@catkin/core/journal';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { MIN_TARGET_SIZE, RADII, SPACING } from '../../constants/layout';
@@ -18,7 +19,12 @@ interface CalendarDayProps {
   onPress: (localDate: LocalDate) => void;
 }
 
-export function CalendarDay({ localDate, today, feeling, onPress }: CalendarDayProps) {
+export const CalendarDay = memo(function CalendarDay({
+  localDate,
+  today,
+  feeling,
+  onPress,
+}: CalendarDayProps) {
   const styles = useStyles();
   const { tones } = useColors();
   const tone = feeling && FEELING_TONES[feeling];
@@ -46,7 +52,7 @@ export function CalendarDay({ localDate, today, feeling, onPress }: CalendarDayP
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   // Seven 44-point columns do not fit a 320-point screen.

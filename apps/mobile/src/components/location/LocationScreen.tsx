@@ -34,7 +34,7 @@ export function LocationScreen() {
             icon="navigate-outline"
             title="Use my location"
             hint={gps.isLocating ? 'Finding you…' : 'Rounded to about 1 km'}
-            onPress={gps.locate}
+            onPress={gps.requestPosition}
             testID="location-gps"
           >
             {isGpsMode ? <Icon name="checkmark-circle" color="accent" /> : null}

@@ -27,7 +27,7 @@ export function LocationStep({ onNext, ...step }: StepProps) {
       icon="navigate"
       variant={variant}
       isBusy={gps.isLocating}
-      onPress={gps.locate}
+      onPress={gps.requestPosition}
       testID="location-gps"
     />
   );

@@ -44,7 +44,9 @@ export function TodayScreen() {
             <GradeHero snapshot={snapshot} />
           </>
         )}
-        <CheckInCard />
+        <Deferred>
+          <CheckInCard />
+        </Deferred>
         {snapshot && !isGlance && (
           <Deferred>
             <OutdoorCards snapshot={snapshot} />

@@ -28,7 +28,7 @@ function describeEffect(feeling: Feeling | null, storedFeeling: Feeling | null):
 
 export function ConfirmCheckInScreen({ initialFeeling }: { initialFeeling: Feeling | null }) {
   const [feeling, setFeeling] = useState(initialFeeling);
-  const { today, storedFeeling, isSaving, confirm } = useCheckInConfirmation();
+  const { today, storedFeeling, isSaving, confirmCheckIn } = useCheckInConfirmation();
 
   const footer = (
     <>
@@ -36,7 +36,7 @@ export function ConfirmCheckInScreen({ initialFeeling }: { initialFeeling: Feeli
         label="Save check-in"
         isDisabled={!feeling}
         isBusy={isSaving}
-        onPress={() => feeling && confirm(feeling)}
+        onPress={() => feeling && confirmCheckIn(feeling)}
         testID="confirm-check-in-save"
       />
       <Button label="Not now" variant="plain" onPress={goBack} testID="confirm-check-in-cancel" />

@@ -55,7 +55,7 @@ function listHealthRows({ sleepMin, hrvMs, restingHr }: HealthSummary) {
   }));
 }
 
-/** The AI request body as labelled rows, health metrics first. */
+/** The AI request body as labeled rows, health metrics first. */
 export function listSummaryRows(summary: AiSummary): { label: string; text: string }[] {
   return [
     ...(summary.health ? listHealthRows(summary.health) : []),

@@ -25,7 +25,7 @@ async function findProblem(read: Promise<HealthReadStatus>): Promise<HealthProbl
   }
 }
 
-/** `problem` is the result of this component's last `connect` or `refresh`. */
+/** `problem` is the result of this component's last `connectSource` or `refreshDays`. */
 export function useHealthConnection() {
   const app = useApp();
   const isConnected = useSetting('healthConnected');
@@ -38,22 +38,22 @@ export function useHealthConnection() {
     setState((state) => ({ ...state, isReading: true }));
     setState({ isReading: false, problem: await findProblem(read) });
   }, []);
-  const refresh = useCallback(() => void runRead(refreshHealthDays(app)), [app, runRead]);
-  const connect = () => void runRead(connectHealth(app));
+  const refreshDays = useCallback(() => void runRead(refreshHealthDays(app)), [app, runRead]);
+  const connectSource = () => void runRead(connectHealth(app));
 
-  return { isConnected, isReading, problem, connect, refresh };
+  return { isConnected, isReading, problem, connectSource, refreshDays };
 }
 
 /** Shows the stored days at once, and reads the health store on mount and after connecting. */
 export function useHealthComparison() {
   const connection = useHealthConnection();
-  const { isConnected, refresh } = connection;
+  const { isConnected, refreshDays } = connection;
   const today = useToday();
   const query = useJournalQuery(listHealthDays);
 
   useEffect(() => {
-    if (isConnected) refresh();
-  }, [isConnected, refresh]);
+    if (isConnected) refreshDays();
+  }, [isConnected, refreshDays]);
 
   const comparison = isConnected && query.data ? buildHealthComparison(query.data, today) : null;
   return { ...connection, query, comparison };

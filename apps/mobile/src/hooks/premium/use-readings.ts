@@ -13,12 +13,14 @@ import { useToday } from '../use-time';
 export function useReadings(kind: ReadingKind) {
   const app = useApp();
   const today = useToday();
-  const query = useCallback(
+  const queryReadings = useCallback(
     (sql: SqliteConnection) => listReadings(sql, kind, today),
     [kind, today],
   );
   // At midnight the query keeps its previous data until the new data arrives.
-  const readings = useJournalQuery(query).data?.filter(({ localDate }) => localDate === today);
+  const readings = useJournalQuery(queryReadings).data?.filter(
+    ({ localDate }) => localDate === today,
+  );
   return {
     readings,
     request: useStore(app.stores.ai, ({ requests }) => requests[kind]),

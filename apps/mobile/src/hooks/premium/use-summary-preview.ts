@@ -11,12 +11,12 @@ import { useToday } from '../use-time';
 export function useSummaryPreview(includesHealth: boolean) {
   const snapshot = useSnapshot();
   const today = useToday();
-  const query = useCallback(
+  const queryHealth = useCallback(
     (sql: SqliteConnection) =>
       includesHealth ? readHealthComparison(sql, today) : Promise.resolve(null),
     [includesHealth, today],
   );
-  const { data: health = null, status } = useJournalQuery(query);
+  const { data: health = null, status } = useJournalQuery(queryHealth);
   return {
     summary: snapshot && buildAiSummary(snapshot, health),
     isLoading: includesHealth && status === 'loading',

@@ -19,7 +19,7 @@ export function useCheckInConfirmation() {
     useCallback((sql: SqliteConnection) => findCheckIn(sql, today), [today]),
   );
 
-  async function confirm(feeling: Feeling) {
+  async function confirmCheckIn(feeling: Feeling) {
     setIsSaving(true);
     const text = `Saved as ${FEELING_LABELS[feeling]}`;
     if (await reportWrite(app, saveCheckIn(app, { feeling }), text)) {
@@ -34,6 +34,6 @@ export function useCheckInConfirmation() {
     today,
     storedFeeling: checkIn?.feeling ?? null,
     isSaving,
-    confirm: (feeling: Feeling) => void confirm(feeling),
+    confirmCheckIn: (feeling: Feeling) => void confirmCheckIn(feeling),
   };
 }

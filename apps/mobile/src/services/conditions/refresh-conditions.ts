@@ -36,7 +36,7 @@ function setRequestState(
 }
 
 /** Shows `received` at once, then records the journal's snapshots and stores the cache. */
-async function acceptConditions(app: AppContext, received: CachedConditions): Promise<void> {
+async function storeConditions(app: AppContext, received: CachedConditions): Promise<void> {
   const wasDeleted = watchForDeletion(app);
   const previousCache = app.stores.conditions.getState().cache;
   const replaced = findCachedConditions(previousCache, received.location);
@@ -62,7 +62,7 @@ async function requestConditions(app: AppContext, location: Location): Promise<v
     if (wasDeleted()) return;
     const receivedAt = toTimestamp(app.clock.getNowMs());
     updateRenderedTime(app);
-    const saving = acceptConditions(app, { location, receivedAt, conditions });
+    const saving = storeConditions(app, { location, receivedAt, conditions });
     setRequestState(app, key);
     await reportFailure(app, saving, "Couldn't save the latest conditions on this phone.");
   } catch (error) {

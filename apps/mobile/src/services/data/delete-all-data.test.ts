@@ -61,7 +61,7 @@ test('alerts, the live status, widgets, voice, queued taps and shared files are 
   });
   await shareBackup(app);
   await updateSurfaces(app);
-  fakes.widgets.tap('rough');
+  fakes.widgets.tapFeeling('rough');
   expect(Object.entries(readSurfaces()).filter(([, hasData]) => !hasData)).toEqual([]);
 
   await deleteAllData(app);

@@ -9,6 +9,7 @@ import { createTestApp } from '../../../test/create-test-app';
 import { listRoutineItems } from '../../db/journal/routine-items';
 import { WELLNESS_NOTICE } from '../../format/labels';
 import type { AppContext } from '../app-context';
+import { deleteAllData } from '../data/delete-all-data';
 import { deleteCheckIn, saveCheckIn } from '../journal/check-ins';
 import { logRoutineEntry } from '../routine/routine-entries';
 import { createRoutineItem, updateRoutineItem } from '../routine/routine-items';
@@ -181,7 +182,15 @@ test.each<ExportFormat>(['pdf', 'csv'])(
 
 test('a widget tap that is still queued is exported', async () => {
   const testApp = await createTestApp();
-  testApp.fakes.widgets.tap('rough');
+  testApp.fakes.widgets.tapFeeling('rough');
 
   expect((await exportRows(testApp)).at(-1)?.Feeling).toBe('Rough');
+});
+
+test('an export in flight writes no file once all data is deleted', async () => {
+  const { app, fakes } = await createTestApp();
+
+  await Promise.all([exportJournal(app, '30', 'csv'), deleteAllData(app)]);
+
+  expect(fakes.files.state.getState().sharedFiles).toEqual([]);
 });

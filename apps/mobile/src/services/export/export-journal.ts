@@ -4,7 +4,7 @@ import { readReport } from '../../db/export/report';
 import { formatReportCsv } from '../../format/export/report-csv';
 import { formatReportHtml } from '../../format/export/report-html';
 import type { AppContext } from '../app-context';
-import { getFormatPreferences, getTimezone, getToday } from '../current-state';
+import { getFormatPreferences, getTimezone, getToday, watchForDeletion } from '../current-state';
 import { importQueuedCheckIns } from '../widgets/import-queued-check-ins';
 
 export type ExportFormat = 'pdf' | 'csv';
@@ -15,8 +15,10 @@ export async function exportJournal(
   period: ExportPeriod,
   format: ExportFormat,
 ): Promise<void> {
+  const wasDeleted = watchForDeletion(app);
   await importQueuedCheckIns(app);
   const report = await app.database.read((sql) => readReport(sql, period, getToday(app)));
+  if (wasDeleted()) return;
   const name = `catkin-journal-${report.startDate}-to-${report.endDate}.${format}`;
 
   if (format === 'pdf') {

@@ -13,9 +13,9 @@ const YESTERDAY = '2027-04-12';
 async function createSeededApp(dayCount: number) {
   const { app } = await createTestApp();
   await seedJournal(app, dayCount);
-  const read = (allergens: Allergen[] = ['grass']) =>
+  const readTestInsights = (allergens: Allergen[] = ['grass']) =>
     app.database.read((sql) => readInsights(sql, allergens));
-  return { app, read };
+  return { app, readTestInsights };
 }
 
 test.each<[Allergen[]]>([
@@ -24,7 +24,7 @@ test.each<[Allergen[]]>([
   [['elm', 'ragweed']],
   [['tree', 'grass', 'weed']],
 ])('the reduced query gives the result of whole snapshots for %j', async (allergens) => {
-  const { app, read } = await createSeededApp(365);
+  const { app, readTestInsights } = await createSeededApp(365);
   const checkIns = await app.database.read(listCheckIns);
   const snapshots = await app.database.read(listSnapshots);
   const days = checkIns.map(({ feeling, localDate }) => ({
@@ -32,32 +32,32 @@ test.each<[Allergen[]]>([
     levels: snapshots.find((snapshot) => snapshot.localDate === localDate) ?? null,
   }));
 
-  expect(await read(allergens)).toEqual(computeInsights(days, allergens));
+  expect(await readTestInsights(allergens)).toEqual(computeInsights(days, allergens));
 });
 
 test('a deleted check-in does not count', async () => {
-  const { app, read } = await createSeededApp(14);
+  const { app, readTestInsights } = await createSeededApp(14);
 
   await deleteCheckIn(app, YESTERDAY);
 
-  expect(await read()).toMatchObject({ sample: { dayCount: 13 }, excludedCount: 0 });
+  expect(await readTestInsights()).toMatchObject({ sample: { dayCount: 13 }, excludedCount: 0 });
 });
 
 test('a check-in without a snapshot is excluded', async () => {
-  const { app, read } = await createSeededApp(10);
+  const { app, readTestInsights } = await createSeededApp(10);
 
   await saveCheckIn(app, { feeling: 'rough', localDate: '2027-01-05' });
 
-  expect(await read()).toMatchObject({ sample: { dayCount: 10 }, excludedCount: 1 });
+  expect(await readTestInsights()).toMatchObject({ sample: { dayCount: 10 }, excludedCount: 1 });
 });
 
 test('a check-in with estimated pollen is excluded', async () => {
-  const { app, read } = await createSeededApp(10);
+  const { app, readTestInsights } = await createSeededApp(10);
 
   await app.database.write(async (sql) => {
     const snapshot = await findSnapshot(sql, YESTERDAY);
     await upsertSnapshots(sql, snapshot ? [{ ...snapshot, estimated: true }] : []);
   });
 
-  expect(await read()).toMatchObject({ sample: { dayCount: 9 }, excludedCount: 1 });
+  expect(await readTestInsights()).toMatchObject({ sample: { dayCount: 9 }, excludedCount: 1 });
 });

@@ -15,6 +15,6 @@ export function reportWrite(
   write: Promise<Undo>,
   successText: string,
 ): Promise<boolean> {
-  const work = write.then((undo) => offerUndo(app, successText, undo));
-  return reportFailure(app, work, WRITE_FAILURE_TEXT);
+  const operation = write.then((undo) => offerUndo(app, successText, undo));
+  return reportFailure(app, operation, WRITE_FAILURE_TEXT);
 }

@@ -25,13 +25,13 @@ async function runSteps(app: AppContext, steps: Step[]): Promise<void> {
   }
 }
 
-/** Resolves when `work` does, or after `timeoutMs`. `work` continues in either case. */
-function waitWithTimeout(work: Promise<void>, timeoutMs: number): Promise<void> {
+/** Resolves when `operation` does, or after `timeoutMs`. `operation` continues in either case. */
+function waitWithTimeout(operation: Promise<void>, timeoutMs: number): Promise<void> {
   let timer: ReturnType<typeof setTimeout>;
   const timeout = new Promise<void>((resolve) => {
     timer = setTimeout(resolve, timeoutMs);
   });
-  return Promise.race([work, timeout]).finally(() => clearTimeout(timer));
+  return Promise.race([operation, timeout]).finally(() => clearTimeout(timer));
 }
 
 /** Brings everything outside the app's own screens up to date with its state. */

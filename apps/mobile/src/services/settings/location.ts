@@ -38,7 +38,7 @@ export function selectPlace(app: AppContext, place: Place): Promise<boolean> {
   return changeLocation(app, { locationMode: 'manual', manualPlace: place, recentPlaces });
 }
 
-/** The rounded position, labelled with the nearest bundled city. Null without a position. */
+/** The rounded position, labeled with the nearest bundled city. Null without a position. */
 async function readGpsLocation(app: AppContext): Promise<Location | null> {
   const position = await app.location.getPosition().catch(() => null);
   if (!position) return null;

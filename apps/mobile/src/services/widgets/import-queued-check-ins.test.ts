@@ -28,7 +28,7 @@ test('drawn 23:50, tapped 00:10 and imported two days later belongs to the date 
   const cached = buildCachedConditions({ receivedAtMs: nowMs, upi: [{ grass: 4 }, { grass: 2 }] });
   const { app, fakes, setTime, importAndList } = await createQueueApp({ nowMs, cached });
   setTime('2027-04-14', '00:10');
-  fakes.widgets.tap('rough');
+  fakes.widgets.tapFeeling('rough');
   setTime('2027-04-16', '09:00');
 
   expect(await importAndList()).toMatchObject([{ localDate: '2027-04-14', source: 'widget' }]);
@@ -39,7 +39,7 @@ test('drawn 23:50, tapped 00:10 and imported two days later belongs to the date 
 test('widget Rough at 08:00 and app Good at 09:00 leaves Good after an import at 09:01', async () => {
   const { app, fakes, setTime, importAndList } = await createQueueApp();
   setTime('2027-04-14', '08:00');
-  fakes.widgets.tap('rough');
+  fakes.widgets.tapFeeling('rough');
   setTime('2027-04-14', '09:00');
   await saveCheckIn(app, { feeling: 'good' });
   setTime('2027-04-14', '09:01');
@@ -51,14 +51,14 @@ test('the latest instant wins between the two queues', async () => {
   const { fakes, setTime, importAndList } = await createQueueApp();
   fakes.voice.checkIn('good');
   setTime('2027-04-13', '11:00');
-  fakes.widgets.tap('rough');
+  fakes.widgets.tapFeeling('rough');
 
   expect(await importAndList()).toMatchObject([{ feeling: 'rough', source: 'widget' }]);
 });
 
 test('a deleted check-in stays deleted when its tap is delivered again', async () => {
   const { app, fakes, setTime, importAndList } = await createQueueApp();
-  fakes.widgets.tap('rough');
+  fakes.widgets.tapFeeling('rough');
   const { queuedCheckIns } = fakes.widgets.state.getState();
   await importQueuedCheckIns(app);
   setTime('2027-04-13', '11:00');
@@ -73,7 +73,7 @@ test('a tap keeps the note of the check-in that it replaces', async () => {
   const { app, fakes, setTime, importAndList } = await createQueueApp();
   await saveCheckIn(app, { feeling: 'good', note: 'Mowed the lawn' });
   setTime('2027-04-13', '11:00');
-  fakes.widgets.tap('rough');
+  fakes.widgets.tapFeeling('rough');
 
   expect(await importAndList()).toMatchObject([{ feeling: 'rough', note: 'Mowed the lawn' }]);
 });
@@ -81,7 +81,7 @@ test('a tap keeps the note of the check-in that it replaces', async () => {
 test('a tap that cannot be stored stays queued', async () => {
   const openSqlite = () => Promise.reject(new Error('disk is full'));
   const { app, fakes } = await createTestApp({ services: { openSqlite } });
-  fakes.widgets.tap('rough');
+  fakes.widgets.tapFeeling('rough');
 
   await expect(importQueuedCheckIns(app)).rejects.toThrow('disk is full');
 

@@ -128,7 +128,7 @@ test('an unreadable journal does not keep the grade from updating', async () => 
 
 test('clearWidgets discards the content, the answers and both queues', async () => {
   const { app, fakes, readAt } = await createUpdatedApp();
-  fakes.widgets.tap('good');
+  fakes.widgets.tapFeeling('good');
   fakes.voice.checkIn('okay');
   app.stores.settings.setState({ onboarded: false });
 

@@ -92,7 +92,7 @@ func decodeSeries(body []byte, variables []variable, now time.Time) (seriesByVar
 		return nil, err
 	}
 	timestamps := response.Hourly["time"]
-	start, err := findStart(timestamps, now)
+	start, err := findStartHour(timestamps, now)
 	if err != nil {
 		return nil, err
 	}
@@ -118,8 +118,8 @@ func decodeSeries(body []byte, variables []variable, now time.Time) (seriesByVar
 	return series, nil
 }
 
-// findStart returns the first of timestamps, which must be consecutive hours that include now.
-func findStart(timestamps []*float64, now time.Time) (time.Time, error) {
+// findStartHour returns the first of timestamps, which must be consecutive hours that include now.
+func findStartHour(timestamps []*float64, now time.Time) (time.Time, error) {
 	currentHour := now.UTC().Truncate(time.Hour)
 	currentIndex := slices.IndexFunc(timestamps, func(timestamp *float64) bool {
 		return isTimestampOf(timestamp, currentHour)

@@ -61,7 +61,7 @@ export function WidgetsSection({ fakes }: SectionProps) {
             <SmallWidgetPreview content={content} scheme="light" />
             <SmallWidgetPreview content={content} scheme="dark" />
           </Row>
-          <LargeWidgetPreview content={content} scheme={scheme} onTap={widgets.tap} />
+          <LargeWidgetPreview content={content} scheme={scheme} onTap={widgets.tapFeeling} />
           <LockScreenPreview content={content} />
         </Column>
       </PanelSection>

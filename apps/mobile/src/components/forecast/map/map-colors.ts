@@ -7,7 +7,7 @@ const MIN_STALE_OPACITY = 0.25;
 const STALE_OPACITY_PER_UPI = 0.15;
 const OUT_OF_SEASON_OPACITY = 0.35;
 
-/** Stale values are shades of grey. Typical seasons use the accent, which has no severity. */
+/** Stale values are shades of gray. Typical seasons use the accent, which has no severity. */
 export function getMapColor(value: MapValue, kind: MapLayer['kind'], colors: Palette): string {
   if (value === null) return colors.track;
   if (value === 'inSeason') return colors.accent;

@@ -7,13 +7,13 @@ import { HealthProblemBanner } from './HealthProblemBanner';
 
 /** A subscriber's body comparison, or the prompt to connect. */
 export function HealthCard() {
-  const { comparison, query, isConnected, isReading, problem, connect, refresh } =
+  const { comparison, query, isConnected, isReading, problem, connectSource, refreshDays } =
     useHealthComparison();
 
   if (comparison) {
     return (
       <HealthComparisonCard comparison={comparison} testID="health-comparison">
-        {problem === 'failed' && <HealthProblemBanner problem={problem} onRetry={refresh} />}
+        {problem === 'failed' && <HealthProblemBanner problem={problem} onRetry={refreshDays} />}
       </HealthComparisonCard>
     );
   }
@@ -27,5 +27,5 @@ export function HealthCard() {
     );
   }
   if (isConnected && query.status === 'loading') return <SkeletonCard />;
-  return <HealthConnectCard problem={problem} isBusy={isReading} onConnect={connect} />;
+  return <HealthConnectCard problem={problem} isBusy={isReading} onConnect={connectSource} />;
 }

@@ -6,6 +6,7 @@ import { getSnapshotTone } from '../../../constants/tones';
 import { TYPOGRAPHY } from '../../../constants/typography';
 import { NO_VALUE } from '../../../format/labels';
 import { AppText } from '../../ui/AppText';
+import { Deferred } from '../../ui/screen/Deferred';
 import { RingArcs } from './RingArcs';
 
 interface GradeRingsProps {
@@ -31,6 +32,7 @@ export function GradeRings({ snapshot, size, isAnimated = true }: GradeRingsProp
     fontSize: TYPOGRAPHY.hero.fontSize * scale,
     lineHeight: TYPOGRAPHY.hero.lineHeight * scale,
   };
+  const arcs = <RingArcs snapshot={snapshot} isAnimated={isAnimated} />;
 
   return (
     <View
@@ -40,7 +42,7 @@ export function GradeRings({ snapshot, size, isAnimated = true }: GradeRingsProp
       style={[styles.rings, { width: size, height: size }]}
       testID="fixed-size-rings"
     >
-      <RingArcs snapshot={snapshot} isAnimated={isAnimated} />
+      {isAnimated ? <Deferred>{arcs}</Deferred> : arcs}
       <AppText
         variant="hero"
         color={tone}

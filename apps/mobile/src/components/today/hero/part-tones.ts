@@ -14,7 +14,7 @@ export function getPartTone({ kind, score }: ScorePart, snapshot: ConditionsSnap
   if (snapshot.stale || score === null) return 'none';
   switch (kind) {
     case 'pollen':
-      // A full ring is good news, so UPI 0 is green here rather than the scale's grey.
+      // A full ring is good news, so UPI 0 is green here rather than the scale's gray.
       return getUpiTone(Math.max(snapshot.topAllergen?.upi ?? 0, 1));
     case 'air':
       return getAqiTone(snapshot.aqi.overall);

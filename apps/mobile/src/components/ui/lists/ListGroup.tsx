@@ -13,7 +13,7 @@ interface ListGroupProps {
   children: ReactNode;
 }
 
-/** A labelled card of rows with dividers between them. */
+/** A labeled card of rows with dividers between them. */
 export function ListGroup({ title, footer, children }: ListGroupProps) {
   const rows = Children.toArray(children).filter(isValidElement);
   return (

@@ -59,9 +59,9 @@ export function Sheet({
   const sheetRef = useRef<BottomSheet>(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
-  const close = () => sheetRef.current?.close();
-  const requestClose = () => (hasUnsavedChanges ? setIsConfirmingDiscard(true) : close());
-  useImperativeHandle(ref, () => ({ close }));
+  const closeSheet = () => sheetRef.current?.close();
+  const requestClose = () => (hasUnsavedChanges ? setIsConfirmingDiscard(true) : closeSheet());
+  useImperativeHandle(ref, () => ({ close: closeSheet }));
 
   // The library mounts this as a component, so a new identity would remount the backdrop.
   const renderBackdrop = useCallback(
@@ -117,7 +117,7 @@ export function Sheet({
               <IconButton icon="close" label="Close" onPress={requestClose} testID="sheet-close" />
             </Row>
             {isConfirmingDiscard && (
-              <DiscardPrompt onDiscard={close} onKeep={() => setIsConfirmingDiscard(false)} />
+              <DiscardPrompt onDiscard={closeSheet} onKeep={() => setIsConfirmingDiscard(false)} />
             )}
             {children}
           </BottomSheetScrollView>

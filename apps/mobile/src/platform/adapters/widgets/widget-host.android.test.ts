@@ -37,11 +37,11 @@ async function startHeadlessApp(options: Parameters<typeof createTestApp>[0] = {
   registerWidgetHandlers(app);
   const runTask = registerTask.mock.calls[0][1]();
 
-  const draw = (widget: object) => runTask({ ...widget, widgetAction: 'WIDGET_UPDATE' });
+  const drawWidget = (widget: object) => runTask({ ...widget, widgetAction: 'WIDGET_UPDATE' });
 
   /** Sends the click data of the drawn button whose label is `label`. */
   async function pressButton(label: string) {
-    await draw(LARGE_WIDGET);
+    await drawWidget(LARGE_WIDGET);
     const button = collectValues(drawnTrees.get(WIDGET_NAMES.large)?.light, 'props').find(
       (props) => collectValues(props, 'accessibilityLabel')[0] === `Check in as ${label}`,
     );
@@ -53,7 +53,7 @@ async function startHeadlessApp(options: Parameters<typeof createTestApp>[0] = {
     });
   }
 
-  return { app, fakes, draw, pressButton };
+  return { app, fakes, drawWidget, pressButton };
 }
 
 function readText(name: string): string {
@@ -95,11 +95,11 @@ test('a tap that cannot be stored says so', async () => {
 
 test('the periodic update after midnight shows the new date without a check-in', async () => {
   const cached = buildCachedConditions({ upi: [{ grass: 4 }, { grass: 1 }] });
-  const { fakes, draw, pressButton } = await startHeadlessApp({ cached });
+  const { fakes, drawWidget, pressButton } = await startHeadlessApp({ cached });
   await pressButton('Rough');
 
   fakes.clock.advanceBy(14 * HOUR_MS);
-  await draw(LARGE_WIDGET);
+  await drawWidget(LARGE_WIDGET);
 
   expect(readText(WIDGET_NAMES.large)).toMatch(/^Wed, Apr 14.*\bB\b.*Grass 1.*How do you feel/);
 });
@@ -114,37 +114,37 @@ describe.each([SMALL_WIDGET, LARGE_WIDGET])('$widgetName', (widget) => {
   });
 
   test('has a dark image', async () => {
-    const { draw } = await startHeadlessApp();
+    const { drawWidget } = await startHeadlessApp();
 
-    await draw(widget);
+    await drawWidget(widget);
 
     const backgrounds = collectValues(drawnTrees.get(widget.widgetName)?.dark, 'backgroundColor');
     expect(backgrounds[0]).toBe(PALETTES.dark.tones.high.tint);
   });
 
   test('shows the AQI beside the letter from 101', async () => {
-    const { draw } = await startHeadlessApp({
+    const { drawWidget } = await startHeadlessApp({
       cached: buildCachedConditions({ aqi: 180, upi: {} }),
     });
 
-    await draw(widget);
+    await drawWidget(widget);
 
     expect(readText(widget.widgetName)).toContain('B | AQI 180');
   });
 
   test('shows no letter once the conditions are stale', async () => {
-    const { draw, fakes } = await startHeadlessApp();
+    const { drawWidget, fakes } = await startHeadlessApp();
     fakes.clock.advanceBy(2 * DAY_MS);
 
-    await draw(widget);
+    await drawWidget(widget);
 
     expect(readText(widget.widgetName)).toMatch(/–.*Tap to refresh \| Last reading Apr 13/);
   });
 
   test('asks for setup and has no buttons before onboarding', async () => {
-    const { draw } = await startHeadlessApp({ settings: { onboarded: false } });
+    const { drawWidget } = await startHeadlessApp({ settings: { onboarded: false } });
 
-    await draw(widget);
+    await drawWidget(widget);
 
     expect(readText(widget.widgetName)).toMatch(/Set up Catkin \| Tap to get started$/);
   });
