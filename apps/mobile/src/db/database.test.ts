@@ -2,7 +2,8 @@ import { openNodeSqlite } from '../../test/node-sqlite';
 import type { SqliteConnection } from '../platform/storage';
 import { createDatabase } from './database';
 
-const insertRow = (sql: SqliteConnection) => sql.run("INSERT INTO snapshots VALUES ('a', '{}')");
+const insertRow = (sql: SqliteConnection) =>
+  sql.run("INSERT INTO snapshots VALUES ('a', '{}', '{}')");
 const selectDates = (sql: SqliteConnection) => sql.getAll('SELECT local_date FROM snapshots');
 
 function createTestDatabase() {
@@ -46,7 +47,7 @@ test('a write reports its own error when SQLite has already rolled back', async 
   await database.write(insertRow);
 
   const write = database.write((sql) =>
-    sql.run("INSERT OR ROLLBACK INTO snapshots VALUES ('a', '{}')"),
+    sql.run("INSERT OR ROLLBACK INTO snapshots VALUES ('a', '{}', '{}')"),
   );
 
   await expect(write).rejects.toThrow('UNIQUE constraint failed');

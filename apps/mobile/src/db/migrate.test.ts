@@ -15,7 +15,7 @@ test('a new database reaches the current format version', async () => {
 test('migrating a current database keeps its rows', async () => {
   const sql = openNodeSqlite();
   await migrateDatabase(sql);
-  await sql.run("INSERT INTO snapshots VALUES ('2027-04-13', '{}')");
+  await sql.run("INSERT INTO snapshots VALUES ('2027-04-13', '{}', '{}')");
 
   await migrateDatabase(sql);
 

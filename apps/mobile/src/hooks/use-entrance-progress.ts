@@ -3,7 +3,7 @@ import { AccessibilityInfo, Easing } from 'react-native';
 
 import { ENTRANCE_DURATION_MS } from '../constants/motion';
 
-const easeOut = Easing.out(Easing.cubic);
+const easeOut = Easing.out((fraction) => Easing.cubic(fraction));
 
 /** Goes from 0 to 1 once after mount. Jumps to 1 when the phone asks for reduced motion. */
 export function useEntranceProgress(isAnimated: boolean): number {

@@ -94,6 +94,9 @@ export function renderRoutineSection(days: ReportDay[]): Html {
         <td>${formatRoutineTotal(total, days.length)}</td>
       </tr>`,
   );
-  const caption = rows.length > 0 ? 'Days on which each item was logged, and total doses.' : 'Nothing was logged in this period.';
+  const caption =
+    rows.length > 0
+      ? 'Days on which each item was logged, and total doses.'
+      : 'Nothing was logged in this period.';
   return renderTableSection('Routine', caption, 'rows totals', rows);
 }
