@@ -2,6 +2,7 @@ import type { Page, Request } from '@playwright/test';
 
 import { AI_FAKES, requestAllExplanations } from './fixtures/premium';
 import { expect, test } from './fixtures/test';
+import { API_PATH } from './support/preview';
 
 const NOTE = 'Sneezed all through the meeting';
 
@@ -9,14 +10,16 @@ const NOTE = 'Sneezed all through the meeting';
 function captureRequests(page: Page, baseURL: string | undefined): Request[] {
   const requests: Request[] = [];
   page.context().on('request', (request) => {
-    const isStaticFile = request.method() === 'GET' && new URL(request.url()).origin === baseURL;
+    const { origin, pathname } = new URL(request.url());
+    const isStaticFile =
+      request.method() === 'GET' && origin === baseURL && !pathname.startsWith(API_PATH);
     if (!isStaticFile) requests.push(request);
   });
   return requests;
 }
 
 function getPath(request: Request): string {
-  return new URL(request.url()).pathname;
+  return new URL(request.url()).pathname.replace(API_PATH, '');
 }
 
 function listAiPaths(requests: Request[]): string[] {

@@ -11,7 +11,7 @@ import type { RunningServer } from './server-process';
 const HOST = '127.0.0.1';
 
 // Metro caches inlined EXPO_PUBLIC_ values, so the bundle names fixed paths instead of ports.
-const API_PATH = '/api';
+export const API_PATH = '/api';
 const FAKE_SERVER_PATH = '/fake';
 
 /** Exports a project's web build in production mode. */
