@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { AlertTapHandler } from '../src/components/alerts/AlertTapHandler';
 import { UpgradeSheetHost } from '../src/components/premium/UpgradeSheetHost';
 import { Snackbar } from '../src/components/ui/feedback/Snackbar';
+import { Deferred } from '../src/components/ui/screen/Deferred';
 import { useSetting } from '../src/hooks/use-settings';
 import { useColors } from '../src/hooks/use-theme';
 
@@ -36,9 +37,11 @@ export default function RootLayout() {
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
       </Stack>
-      <AlertTapHandler />
-      <UpgradeSheetHost />
-      <Snackbar />
+      <Deferred>
+        <AlertTapHandler />
+        <UpgradeSheetHost />
+        <Snackbar />
+      </Deferred>
     </>
   );
 }

@@ -16,6 +16,7 @@ export function PagedList<Item>(props: FlashListProps<Item>) {
         onEndReachedThreshold={1}
         ItemSeparatorComponent={Separator}
         ListHeaderComponentStyle={styles.header}
+        ListFooterComponentStyle={styles.footer}
         contentContainerStyle={styles.content}
         {...props}
       />
@@ -31,5 +32,6 @@ const styles = StyleSheet.create({
   container: { flex: 1, marginHorizontal: -GUTTER },
   content: { paddingHorizontal: GUTTER, paddingBottom: BOTTOM_PADDING },
   header: { paddingBottom: SPACING.md },
+  footer: { paddingTop: SPACING.md },
   separator: { height: SPACING.md },
 });
