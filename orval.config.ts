@@ -6,7 +6,9 @@ export default defineConfig({
     output: {
       client: 'zod',
       mode: 'single',
-      target: 'apps/mobile/src/api/generated/schemas.ts',
+      target: 'apps/mobile/src/api/generated/operations.ts',
+      schemas: { path: 'apps/mobile/src/api/generated/schemas', type: 'zod' },
+      clean: true,
       formatter: 'prettier',
       override: {
         zod: { generateReusableSchemas: true, dateTimeOptions: { offset: true } },

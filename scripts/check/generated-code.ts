@@ -3,7 +3,10 @@ import { globSync, readFileSync } from 'node:fs';
 
 import { execa } from 'execa';
 
-const GENERATED_FILE_PATTERNS = ['apps/mobile/src/api/generated/*', 'apps/server/**/*.gen.go'];
+const GENERATED_FILE_PATTERNS = [
+  'apps/mobile/src/api/generated/**/*.ts',
+  'apps/server/**/*.gen.go',
+];
 
 function readGeneratedFiles(): Map<string, string> {
   return new Map(

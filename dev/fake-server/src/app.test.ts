@@ -1,13 +1,11 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 
-import {
-  AiText,
-  Conditions,
-  PollenMap,
-  Problem,
-  type AiSummary,
-} from '@catkin/mobile/src/api/generated/schemas';
+import type { AiSummary } from '@catkin/mobile/src/api/generated/schemas';
+import { AiText } from '@catkin/mobile/src/api/generated/schemas/aiText.zod';
+import { Conditions } from '@catkin/mobile/src/api/generated/schemas/conditions.zod';
+import { PollenMap } from '@catkin/mobile/src/api/generated/schemas/pollenMap.zod';
+import { Problem } from '@catkin/mobile/src/api/generated/schemas/problem.zod';
 import { afterAll, describe, expect, test } from 'vitest';
 
 import { createApp } from './app';

@@ -2,7 +2,8 @@ import type { CachedConditions } from '@catkin/core/conditions';
 import { locationSchema } from '@catkin/core/location';
 import { z } from 'zod';
 
-import { Conditions } from '../api/generated/schemas';
+// Not from the index, which would build every API schema before the first paint.
+import { Conditions } from '../api/generated/schemas/conditions.zod';
 import { defineStoredValue } from './stored-value';
 
 /** The last response of each recent location, most recent first. */

@@ -1,9 +1,9 @@
-import {
-  PollenType,
-  type Conditions,
-  type ForecastDay,
-  type HourlyConditions,
+import type {
+  Conditions,
+  ForecastDay,
+  HourlyConditions,
 } from '@catkin/mobile/src/api/generated/schemas';
+import { PollenType } from '@catkin/mobile/src/api/generated/schemas/pollenType.zod';
 
 import {
   DAY_MS,

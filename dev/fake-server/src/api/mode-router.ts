@@ -1,10 +1,8 @@
 import { STATUS_CODES } from 'node:http';
 
-import {
-  AiSummary,
-  GetPollenMapQueryParams,
-  type Problem,
-} from '@catkin/mobile/src/api/generated/schemas';
+import type { Problem } from '@catkin/mobile/src/api/generated/schemas';
+import { AiSummary } from '@catkin/mobile/src/api/generated/schemas/aiSummary.zod';
+import { GetPollenMapParams } from '@catkin/mobile/src/api/generated/schemas/getPollenMapParams.zod';
 import cors from 'cors';
 import {
   json,
@@ -53,7 +51,7 @@ function createApiRouter(clock: Clock, status: FetchState['status']): Router {
       response.json(buildConditions(model, tz, { status, fetchedAtMs: getFetchedAtMs() }));
     })
     .get('/v1/pollen-map', (request, response) => {
-      const { type } = GetPollenMapQueryParams.parse(request.query);
+      const { type } = GetPollenMapParams.parse(request.query);
       response.json(buildPollenMap(type, getFetchedAtMs()));
     })
     .post('/v1/ai/reading', (request, response) => {

@@ -1,4 +1,4 @@
-import { AiSummary } from '@catkin/mobile/src/api/generated/schemas';
+import { AiSummary } from '@catkin/mobile/src/api/generated/schemas/aiSummary.zod';
 import { json, Router } from 'express';
 import { z } from 'zod';
 

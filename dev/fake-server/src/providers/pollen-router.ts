@@ -1,4 +1,4 @@
-import { PollenType } from '@catkin/mobile/src/api/generated/schemas';
+import { PollenType } from '@catkin/mobile/src/api/generated/schemas/pollenType.zod';
 import { Router } from 'express';
 import { z } from 'zod';
 

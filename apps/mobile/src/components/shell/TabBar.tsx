@@ -7,6 +7,7 @@ import { createStylesHook } from '../../hooks/use-theme';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/controls/Touchable';
 import { Icon } from '../ui/Icon';
+import { Deferred } from '../ui/screen/Deferred';
 
 export const TABS = [
   { routeName: 'index', title: 'Today', icon: 'sunny' },
@@ -30,33 +31,35 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
   };
   return (
     <View role="tablist" style={[styles.bar, safeArea]}>
-      {TABS.map(({ routeName, title, icon }) => {
-        const route = state.routes.find(({ name }) => name === routeName);
-        const isActive = routeName === activeRouteName;
-        const color = isActive ? 'accent' : 'secondaryText';
-        return (
-          <Touchable
-            key={routeName}
-            role="tab"
-            aria-label={title}
-            aria-selected={isActive}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={title}
-            onPress={() => route && navigateToTab(route.key)}
-            style={styles.tab}
-            testID={`tab-${title.toLowerCase()}`}
-          >
-            <Icon name={isActive ? icon : `${icon}-outline`} size={22} color={color} />
-            <AppText
-              variant={isActive ? 'captionStrong' : 'caption'}
-              color={color}
-              allowFontScaling={false}
+      <Deferred fallback={<View style={styles.tab} />}>
+        {TABS.map(({ routeName, title, icon }) => {
+          const route = state.routes.find(({ name }) => name === routeName);
+          const isActive = routeName === activeRouteName;
+          const color = isActive ? 'accent' : 'secondaryText';
+          return (
+            <Touchable
+              key={routeName}
+              role="tab"
+              aria-label={title}
+              aria-selected={isActive}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={title}
+              onPress={() => route && navigateToTab(route.key)}
+              style={styles.tab}
+              testID={`tab-${title.toLowerCase()}`}
             >
-              {title}
-            </AppText>
-          </Touchable>
-        );
-      })}
+              <Icon name={isActive ? icon : `${icon}-outline`} size={22} color={color} />
+              <AppText
+                variant={isActive ? 'captionStrong' : 'caption'}
+                color={color}
+                allowFontScaling={false}
+              >
+                {title}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </Deferred>
     </View>
   );
 }
