@@ -19,6 +19,8 @@ import { reportFailure } from '../snackbar';
 /** The recent cities and the GPS position. */
 const MAX_CACHED_LOCATION_COUNT = MAX_RECENT_PLACE_COUNT + 1;
 
+export const STORE_FAILURE_TEXT = "Couldn't save the latest conditions on this phone.";
+
 /** `timer` never repeats a failed request. `retry` lifts the limit when a source had failed. */
 type RefreshTrigger = 'event' | 'timer' | 'retry';
 type RefreshResult = 'requested' | 'upToDate';
@@ -64,7 +66,7 @@ async function requestConditions(app: AppContext, location: Location): Promise<v
     updateRenderedTime(app);
     const saving = storeConditions(app, { location, receivedAt, conditions });
     setRequestState(app, key);
-    await reportFailure(app, saving, "Couldn't save the latest conditions on this phone.");
+    await reportFailure(app, saving, STORE_FAILURE_TEXT);
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     if (!wasDeleted()) setRequestState(app, key, undefined, error);

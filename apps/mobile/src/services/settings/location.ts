@@ -10,7 +10,7 @@ import { MAX_RECENT_PLACE_COUNT, type Settings } from '@catkin/core/settings';
 
 import { loadCityIndex } from '../../data/load-cities';
 import type { AppContext } from '../app-context';
-import { refreshConditions } from '../conditions/refresh-conditions';
+import { refreshConditions, STORE_FAILURE_TEXT } from '../conditions/refresh-conditions';
 import { getActiveConditions, watchForDeletion } from '../current-state';
 import { recordSnapshots } from '../journal/record-snapshots';
 import { reportFailure } from '../snackbar';
@@ -23,7 +23,7 @@ async function changeLocation(app: AppContext, change: Partial<Settings>): Promi
   const previous = getActiveConditions(app);
   if (!(await updateSettings(app, change))) return false;
   const recording = recordSnapshots(app, getActiveConditions(app), previous);
-  void reportFailure(app, recording, "Couldn't save the latest conditions on this phone.");
+  void reportFailure(app, recording, STORE_FAILURE_TEXT);
   void refreshConditions(app);
   return true;
 }

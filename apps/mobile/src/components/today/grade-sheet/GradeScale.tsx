@@ -1,13 +1,11 @@
 import { getGrade, GRADES, MIN_SCORE_BY_GRADE, type Grade } from '@catkin/core/grade';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '../../../constants/layout';
 import { getGradeTone } from '../../../constants/tones';
-import { createStylesHook, useColors } from '../../../hooks/use-theme';
+import { useColors } from '../../../hooks/use-theme';
 import { AppText } from '../../ui/AppText';
-
-const MARKER_SIZE = 18;
-const BAR_HEIGHT = 8;
+import { ScaleMarker } from '../../ui/meters/ScaleMarker';
 
 function getScoreRange(grade: Grade): { min: number; max: number } {
   const betterGrade = GRADES[GRADES.indexOf(grade) - 1];
@@ -19,7 +17,6 @@ function getScoreRange(grade: Grade): { min: number; max: number } {
 
 /** The six bands from F to A+, with `score` marked inside its band. */
 export function GradeScale({ score, isStale }: { score: number; isStale: boolean }) {
-  const styles = useStyles();
   const { tones } = useColors();
   const currentGrade = getGrade(score);
   const { min, max } = getScoreRange(currentGrade);
@@ -47,14 +44,7 @@ export function GradeScale({ score, isStale }: { score: number; isStale: boolean
               {grade}
             </AppText>
             <View style={[styles.bar, { backgroundColor: tones[tone].fill }]}>
-              {isCurrent && (
-                <View
-                  style={[
-                    styles.marker,
-                    { left: `${(100 * (score - min + 0.5)) / (max - min + 1)}%` },
-                  ]}
-                />
-              )}
+              {isCurrent && <ScaleMarker fraction={(score - min + 0.5) / (max - min + 1)} />}
             </View>
             <AppText variant="caption" allowFontScaling={false} isCentered>
               {range.min === 0 ? `0–${range.max}` : `${range.min}+`}
@@ -66,19 +56,8 @@ export function GradeScale({ score, isStale }: { score: number; isStale: boolean
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   scale: { flexDirection: 'row', gap: SPACING.xs },
   band: { flex: 1, gap: SPACING.sm },
-  bar: { height: BAR_HEIGHT, borderRadius: RADII.pill },
-  marker: {
-    position: 'absolute',
-    top: (BAR_HEIGHT - MARKER_SIZE) / 2,
-    marginLeft: -MARKER_SIZE / 2,
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    borderRadius: RADII.pill,
-    borderWidth: 3,
-    borderColor: colors.text,
-    backgroundColor: colors.card,
-  },
-}));
+  bar: { height: 8, justifyContent: 'center', borderRadius: RADII.pill },
+});
